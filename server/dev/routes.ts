@@ -1,0 +1,54 @@
+import express, { Router } from 'express';
+import { z } from 'zod';
+import { runOwnerTransaction } from '../src/db/transactions.ts';
+import { timestampSchema } from '../src/http/fieldSchemas.ts';
+import { parseInput } from '../src/http/validation.ts';
+import { signIn } from '../src/modules/auth/service.ts';
+import { updateProfile } from '../src/modules/profile/queries.ts';
+import { editableProfileSchema } from '../src/modules/profile/schemas.ts';
+import { lockOwner } from '../src/modules/profile/service.ts';
+import type { DevDependencies } from './dependencies.ts';
+
+const profileOverridesSchema = editableProfileSchema
+  .extend({
+    trialEndsAt: timestampSchema.nullable(),
+    proUntil: timestampSchema.nullable(),
+    unlimitedUntil: timestampSchema.nullable(),
+    aiUsesMonth: z.int().min(0),
+    emailsMonth: z.int().min(0),
+  })
+  .partial();
+
+const accountRequestSchema = z.object({ profile: profileOverridesSchema.optional() });
+
+/** Routes for the test-login list and the end-to-end tests. */
+export function createDevRouter(dependencies: DevDependencies): Router {
+  const router = Router();
+
+  router.put('/accounts/:subject', express.json(), async (request, response) => {
+    const { profile: overrides } = parseInput(accountRequestSchema, request.body);
+    const session = await signIn(dependencies, {
+      idToken: `dev:${request.params.subject}`,
+      timeZone: 'Europe/Paris',
+      locale: 'en',
+      countryCode: 'FR',
+    });
+    await runOwnerTransaction(dependencies.pool, session.profile.id, async (transaction) => {
+      const { profile } = await lockOwner(transaction, dependencies.getCurrentTime());
+      await updateProfile(transaction, { ...profile, ...overrides });
+    });
+    response.json(session);
+  });
+
+  router.get('/accounts', (_request, response) => {
+    response.json([]);
+  });
+
+  router.get('/push-messages/:pushToken', (request, response) => {
+    response.json(
+      dependencies.pushSender.sentMessages.filter(({ pushToken }) => pushToken === request.params.pushToken),
+    );
+  });
+
+  return router;
+}

@@ -1,0 +1,12 @@
+import type { ResponseConfig, RouteConfig, ZodRequestBody } from '@asteasolutions/zod-to-openapi';
+import type { z } from 'zod';
+
+export type ApiPath = RouteConfig;
+
+export function describeJsonBody(schema: z.ZodType): ZodRequestBody {
+  return { required: true, content: { 'application/json': { schema } } };
+}
+
+export function describeJsonResponse(description: string, schema: z.ZodType): ResponseConfig {
+  return { description, content: { 'application/json': { schema } } };
+}

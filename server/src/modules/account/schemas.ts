@@ -1,0 +1,3 @@
+import type { ApiPath } from '../../http/openApiContent.ts';
+
+export const accountPaths: ApiPath[] = [];

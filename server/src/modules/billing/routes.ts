@@ -1,0 +1,7 @@
+import { Router } from 'express';
+import type { Dependencies } from '../../dependencies.ts';
+
+export function createBillingRouter(dependencies: Dependencies): Router {
+  void dependencies;
+  return Router();
+}
