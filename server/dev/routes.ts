@@ -8,6 +8,7 @@ import { updateProfile } from '../src/modules/profile/queries.ts';
 import { editableProfileSchema } from '../src/modules/profile/schemas.ts';
 import { lockOwner } from '../src/modules/profile/service.ts';
 import type { DevDependencies } from './dependencies.ts';
+import { listAccounts } from './seed/listAccounts.ts';
 
 const profileOverridesSchema = editableProfileSchema
   .extend({
@@ -40,8 +41,8 @@ export function createDevRouter(dependencies: DevDependencies): Router {
     response.json(session);
   });
 
-  router.get('/accounts', (_request, response) => {
-    response.json([]);
+  router.get('/accounts', async (_request, response) => {
+    response.json(await listAccounts(dependencies.pool));
   });
 
   router.get('/push-messages/:pushToken', (request, response) => {

@@ -1,0 +1,117 @@
+import type { LeadSeed } from '../leads.ts';
+
+export const LEADS: LeadSeed[] = [
+  {
+    name: 'Bernard Faure',
+    listing: { listingText: '88 rue Garibaldi, Lyon', listedPrice: 349_000 },
+    startDaysAgo: 15,
+    hasConsent: true,
+    overdueDayCount: 1,
+  },
+  {
+    name: 'Yasmine Haddad',
+    listing: { listingText: '41 cours Vitton, Lyon', listedPrice: 515_000 },
+    startDaysAgo: 2,
+    hasConsent: true,
+  },
+  {
+    name: 'Gilles Renard',
+    listing: { listingText: '12 rue du Mail, Lyon', listedPrice: 228_000 },
+    startDaysAgo: 24,
+    hasConsent: true,
+  },
+  {
+    name: 'Marie Costa',
+    listing: { listingText: '5 allée des Cèdres, Écully', listedPrice: 730_000 },
+    startDaysAgo: 71,
+    hasConsent: true,
+  },
+  {
+    name: 'Franck Bouvier',
+    listing: { listingText: '27 rue Léon-Blum, Villeurbanne', listedPrice: 205_000 },
+    startDaysAgo: 4,
+  },
+  {
+    name: 'Odile Carré',
+    listing: { listingText: '9 rue Coste, Caluire-et-Cuire', listedPrice: 318_000 },
+    startDaysAgo: 10,
+    hasConsent: true,
+  },
+  {
+    name: 'Thierry Gillet',
+    listing: { listingText: '63 avenue Berthelot, Lyon', listedPrice: 274_000 },
+    startDaysAgo: 38,
+  },
+  {
+    name: 'Corinne Lévêque',
+    listing: { listingText: '3 chemin du Moulin, Dardilly', listedPrice: 612_000 },
+    startDaysAgo: 53,
+    hasConsent: true,
+  },
+  {
+    name: 'Serge Antonini',
+    listing: { listingText: '18 rue Chevreul, Lyon', listedPrice: 189_000 },
+    startDaysAgo: 83,
+    hasConsent: true,
+  },
+  {
+    name: 'Monique Tissot',
+    listing: { listingText: '22 avenue Roosevelt, Bron', listedPrice: 259_000 },
+    startDaysAgo: 44,
+    hasConsent: true,
+    conversion: {
+      daysAgo: 9,
+      title: 'Avenue Roosevelt',
+      city: 'Bron',
+      type: 'flat',
+      rooms: 4,
+      price: 248_000,
+    },
+  },
+  {
+    name: 'Luc Chapuis',
+    listing: { listingText: '7 rue du Stade, Craponne', listedPrice: 489_000 },
+    startDaysAgo: 67,
+    hasConsent: true,
+    conversion: {
+      daysAgo: 3,
+      title: 'Rue du Stade',
+      city: 'Craponne',
+      type: 'house',
+      rooms: 4,
+      price: 470_000,
+    },
+  },
+  {
+    name: 'Josiane Berthier',
+    listing: { listingText: '14 rue Bossuet, Lyon', listedPrice: 402_000 },
+    startDaysAgo: 96,
+    hasConsent: true,
+    closure: { daysAgo: 61, closeReason: 'sold_privately' },
+  },
+  {
+    name: 'René Magnin',
+    listing: { listingText: '30 rue Anatole-France, Villeurbanne', listedPrice: 236_000 },
+    startDaysAgo: 80,
+    hasConsent: true,
+    closure: { daysAgo: 47, closeReason: 'other_agent' },
+  },
+  {
+    name: 'Annie Favre',
+    listing: { listingText: '2 place Ambroise-Courtois, Lyon', listedPrice: 298_000 },
+    startDaysAgo: 122,
+    closure: { daysAgo: 113, closeReason: 'not_interested' },
+  },
+  {
+    name: 'Roger Vial',
+    listing: { listingText: '51 route de Vienne, Lyon', listedPrice: 176_000 },
+    startDaysAgo: 33,
+    closure: { daysAgo: 30, closeReason: 'do_not_contact' },
+  },
+  {
+    name: 'Chantal Perret',
+    listing: { listingText: '6 rue des Aqueducs, Lyon', listedPrice: 355_000 },
+    startDaysAgo: 140,
+    hasConsent: true,
+  },
+];

@@ -1,0 +1,113 @@
+import type { Segment } from '../../../src/domain/records.ts';
+
+export const CONTACT_NOTES: Record<Segment, string[]> = {
+  close: [
+    'Friend from university. Knows everyone in Croix-Rousse.',
+    'Cousin. Renting, might buy next year.',
+    'Sunday running group.',
+    'Former neighbour, on the school parents’ committee.',
+    'Childhood friend. Best reached in the evening.',
+    'Tennis partner on Thursdays.',
+  ],
+  client: [
+    'Bought a three-room flat in Montchat. Two children.',
+    'Sold the family house in Caluire. Happy to recommend me.',
+    'Investor with two studios near the university.',
+    'First-time buyer in Villeurbanne. May need more space soon.',
+    'Moved to Tassin for the garden. Prefers WhatsApp.',
+    'Bought to renovate in Lyon 7. Ask about the works.',
+    'Sold an inherited flat. Lives in Annecy now.',
+    'Retired, downsized to a flat by the park.',
+  ],
+  partner: [
+    'Notary in Lyon 2. Quick on inheritance files.',
+    'Surveyor. Can do energy ratings within 48 hours.',
+    'Architect, good with old silk-workers’ flats.',
+    'Bank adviser at Part-Dieu.',
+    'Property photographer. Book a week ahead.',
+    'Manages about 40 buildings in Lyon 3.',
+    'Home stager.',
+    'Runs a removal firm, and hears of moves early.',
+  ],
+  prospect: [
+    'Met at an open house. Needs to sell before buying.',
+    'Asked for a price estimate online.',
+    'Expecting a job move in the summer.',
+    'Tenant leaves in the spring, may sell then.',
+  ],
+  wider: [
+    'Met at the Lyon business club.',
+    'Runs the bakery on the corner.',
+    'Parent from school.',
+    'Former colleague from the bank.',
+    'Sings in the same choir.',
+    'Caretaker of a building on Cours Lafayette.',
+    'Physiotherapist in Monplaisir.',
+    'Met at a neighbourhood party.',
+    'Volunteers at the rowing club.',
+  ],
+  team: [
+    'Covers Villeurbanne and Bron.',
+    'Joined last year. Strong on rentals.',
+    'Covers the Monts d’Or. Shares viewings with me.',
+    'Specialises in new builds.',
+  ],
+  recruitment: [
+    'Employed in an agency, curious about going independent.',
+    'Changing career after ten years in sales.',
+    'Came to the information evening.',
+  ],
+};
+
+export const TOUCH_NOTES: Record<Segment, string[]> = {
+  close: [
+    'Caught up on family news.',
+    'Planning dinner next month.',
+    'A colleague may be selling soon.',
+    'Started a new job.',
+    'Swapped holiday plans.',
+    'Asked what flats go for nearby.',
+  ],
+  client: [
+    'Settled in well.',
+    'Asked for a good plumber.',
+    'Gave an update on local prices.',
+    'The kitchen is finished.',
+    'A neighbour is thinking of selling.',
+    'Agreed to write a review.',
+  ],
+  partner: [
+    'Compared notes on the market.',
+    'Passed on a client.',
+    'Busy month, will catch up soon.',
+    'May have a seller for me.',
+    'Said thanks for the quick turnaround.',
+    'Talked about a joint open evening.',
+  ],
+  prospect: [
+    'Still weighing it up.',
+    'Shared recent sales in the street.',
+    'Wants to talk after the holidays.',
+    'Asked about my fees.',
+    'Waiting to hear from the bank.',
+  ],
+  wider: [
+    'Quick hello.',
+    'No plans to move for now.',
+    'Asked how the market is doing.',
+    'Will pass on my card.',
+    'A sister is moving to Lyon.',
+  ],
+  team: [
+    'Went through current mandates.',
+    'Prepared a valuation together.',
+    'Has a buyer for one of my flats.',
+    'Agreed on holiday cover.',
+  ],
+  recruitment: [
+    'Explained how commission works.',
+    'Wants to join a viewing.',
+    'Needs time to talk it over at home.',
+    'Asked about training.',
+  ],
+};
