@@ -91,33 +91,56 @@ function moveSellerToClients(records: Records, property: Property, metadata: Mut
   return [putRecord('contacts', mergeContactChanges(seller, { segment: 'client' }, metadata))];
 }
 
+/**
+ * Stores the id of a correction in the last history item, so that its replay is detected.
+ * A replay of the original sale is detected by its sequence id.
+ */
+function recordSaleCorrection(property: Property, mutationId: string): Property {
+  const lastIndex = property.stageHistory.length - 1;
+  const stageHistory = property.stageHistory.map((stageChange, index) =>
+    index === lastIndex ? { ...stageChange, mutationId } : stageChange,
+  );
+  return { ...property, stageHistory };
+}
+
+function schedulePostSaleSequence(
+  records: Records,
+  property: Property,
+  { input, localDate }: Mutation<'property.markSold'>,
+): Change[] {
+  const existingSequence = findPostSaleSequence(records, property.id);
+  if (existingSequence) return rescheduleSequence(records, existingSequence, input.soldAt, localDate);
+  // Deleting the seller stopped the sequence, and a correction must not restart it.
+  if (property.stage === 'sold' && property.sellerId === null) return [];
+  return startSequence(
+    {
+      id: input.sequenceId,
+      ownerId: property.ownerId,
+      kind: 'postsale',
+      contactId: property.sellerId,
+      propertyId: property.id,
+      startAt: input.soldAt,
+    },
+    input.taskIds,
+    localDate,
+  );
+}
+
 /** On a property that is already sold, this corrects the date and commission and keeps the one sequence. */
 export function markPropertySold(records: Records, mutation: Mutation<'property.markSold'>): MutationResult {
-  const { id, soldAt, commissionAmount, sequenceId, taskIds } = mutation.input;
+  const { id, soldAt, commissionAmount } = mutation.input;
   const property = records.properties.get(id);
   if (!property) return rejectMutation('not_found');
   if (isInStageHistory(property, mutation.id) || hasUsedSequenceId(records, mutation.input))
     return rejectMutation('already_applied');
 
-  const soldProperty = property.stage === 'sold' ? property : moveToStage(property, 'sold', mutation);
-  const existingSequence = findPostSaleSequence(records, id);
-  const sequenceChanges = existingSequence
-    ? rescheduleSequence(records, existingSequence, soldAt, mutation.localDate)
-    : startSequence(
-        {
-          id: sequenceId,
-          ownerId: property.ownerId,
-          kind: 'postsale',
-          contactId: property.sellerId,
-          propertyId: id,
-          startAt: soldAt,
-        },
-        taskIds,
-        mutation.localDate,
-      );
+  const soldProperty =
+    property.stage === 'sold'
+      ? recordSaleCorrection(property, mutation.id)
+      : moveToStage(property, 'sold', mutation);
   return acceptChanges([
     putRecord('properties', { ...soldProperty, soldAt, commissionAmount }),
-    ...sequenceChanges,
+    ...schedulePostSaleSequence(records, property, mutation),
     ...moveSellerToClients(records, property, mutation),
   ]);
 }
