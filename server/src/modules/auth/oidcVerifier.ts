@@ -22,6 +22,15 @@ async function discoverKeySet(issuer: string): Promise<JWTVerifyGetKey> {
   return createRemoteJWKSet(new URL(discoverySchema.parse(await response.json()).jwks_uri));
 }
 
+/** True when the token's `alg` and `kid` do not select exactly one key, which is no fault of the issuer. */
+function isTokenHeaderError(error: unknown): boolean {
+  return (
+    error instanceof errors.JWKSNoMatchingKey ||
+    error instanceof errors.JWKSMultipleMatchingKeys ||
+    error instanceof errors.JOSENotSupported
+  );
+}
+
 export function createOidcVerifier({
   issuer,
   clientId,
@@ -36,7 +45,7 @@ export function createOidcVerifier({
       keySet ??= await discoverKeySet(issuer);
       return await keySet(header, token);
     } catch (cause) {
-      if (cause instanceof errors.JWKSNoMatchingKey || cause instanceof errors.JOSENotSupported) throw cause;
+      if (isTokenHeaderError(cause)) throw cause;
       throw new HttpError('service_unavailable', `cannot load the signing keys: issuer=${issuer}`, { cause });
     }
   };
