@@ -1,0 +1,13 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/** Raises AsyncStorage's total size on Android, whose default of 6 MB is less than a large account's cache. */
+module.exports = function withAsyncStorageSize(config, { sizeInMegabytes }) {
+  return withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeInMegabytes),
+    );
+    return gradleConfig;
+  });
+};
