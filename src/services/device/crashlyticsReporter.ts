@@ -1,0 +1,3 @@
+import type { CrashReporter } from '../interfaces/crashReporter';
+
+export const crashlyticsReporter: CrashReporter = { recordError: () => undefined };

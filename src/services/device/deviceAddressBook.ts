@@ -1,0 +1,3 @@
+import type { AddressBook } from '../interfaces/addressBook';
+
+export const deviceAddressBook: AddressBook = {};

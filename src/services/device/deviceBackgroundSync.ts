@@ -1,0 +1,3 @@
+import type { BackgroundSync } from '../interfaces/backgroundSync';
+
+export const deviceBackgroundSync: BackgroundSync = { defineTask: () => undefined };

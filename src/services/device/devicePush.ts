@@ -1,0 +1,3 @@
+import type { Push } from '../interfaces/push';
+
+export const devicePush: Push = {};

@@ -1,0 +1,3 @@
+import type { Reminders } from '../interfaces/reminders';
+
+export const deviceReminders: Reminders = {};

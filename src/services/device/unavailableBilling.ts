@@ -1,0 +1,3 @@
+import type { Billing } from '../interfaces/billing';
+
+export const unavailableBilling: Billing = {};

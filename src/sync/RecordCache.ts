@@ -1,0 +1,109 @@
+import type { Profile } from '@domain/records';
+import {
+  COLLECTIONS,
+  createRecords,
+  type AnyRecord,
+  type Change,
+  type Collection,
+  type Records,
+} from '@domain/recordSet';
+import { StorageError, type UserStorage } from './UserStorage';
+
+const FORMAT_VERSION = 1;
+/** Chunks keep each value under Android's 2 MB read limit, and keep the write for one change small. */
+const CHUNK_COUNT = 64;
+const KEY_PREFIX = 'cache/';
+const METADATA_KEY = 'metadata';
+
+/** The server's records as of `cursor`. */
+export interface Snapshot {
+  records: Records;
+  cursor: string;
+}
+
+interface Metadata {
+  formatVersion: number;
+  cursor: string;
+  profile: Profile;
+}
+
+function getChunkIndex(id: string): number {
+  return parseInt(id.slice(-2), 16) % CHUNK_COUNT;
+}
+
+function parseItem<T>(items: Map<string, string | null>, key: string): T {
+  try {
+    return JSON.parse(items.get(key) ?? '');
+  } catch {
+    throw new StorageError(`cache item is corrupt: key=${key}`);
+  }
+}
+
+function serializeChunks(
+  records: Records,
+  collection: Collection,
+  chunkIndexes: Set<number>,
+): [string, string][] {
+  const chunks = new Map([...chunkIndexes].map((index): [number, AnyRecord[]] => [index, []]));
+  for (const record of records[collection].values()) chunks.get(getChunkIndex(record.id))?.push(record);
+  return [...chunks].map(([index, chunk]) => [`${KEY_PREFIX}${collection}/${index}`, JSON.stringify(chunk)]);
+}
+
+/** Stores the last pulled snapshot. It can always be rebuilt by a full pull. */
+export class RecordCache {
+  private readonly dirtyChunks = new Map<Collection, Set<number>>();
+  private isReplacementPending = false;
+
+  constructor(private readonly storage: UserStorage) {}
+
+  /** Returns null when there is no complete cache of this format. Rejects when an item is unreadable. */
+  async loadSnapshot(): Promise<Snapshot | null> {
+    const items = await this.storage.readItems(KEY_PREFIX);
+    if (!items.has(METADATA_KEY)) return null;
+    const { formatVersion, cursor, profile } = parseItem<Metadata>(items, METADATA_KEY);
+    if (formatVersion !== FORMAT_VERSION) return null;
+    const keys = [...items.keys()];
+    const lists = COLLECTIONS.map((collection) => [
+      collection,
+      keys
+        .filter((key) => key.startsWith(`${collection}/`))
+        .flatMap((key) => parseItem<AnyRecord[]>(items, key)),
+    ]);
+    return { cursor, records: createRecords(profile, Object.fromEntries(lists)) };
+  }
+
+  /**
+   * Writes the chunks that `changes` affect, then the cursor, so an interrupted save only repeats a pull.
+   * After a failure, the next call also writes the chunks of this one.
+   */
+  async saveSnapshot(
+    { records, cursor }: Snapshot,
+    changes: readonly Change[],
+    isFullPull: boolean,
+  ): Promise<void> {
+    this.markChunksDirty(changes);
+    this.isReplacementPending ||= isFullPull;
+    if (this.isReplacementPending) {
+      await this.storage.removeItems([KEY_PREFIX + METADATA_KEY]);
+      await this.storage.removeItemsWithPrefix(KEY_PREFIX);
+    }
+    for (const [collection, chunkIndexes] of this.dirtyChunks) {
+      await this.storage.writeItems(serializeChunks(records, collection, chunkIndexes));
+    }
+    const metadata: Metadata = { formatVersion: FORMAT_VERSION, cursor, profile: records.profile };
+    await this.storage.writeItem(KEY_PREFIX + METADATA_KEY, JSON.stringify(metadata));
+    this.dirtyChunks.clear();
+    this.isReplacementPending = false;
+  }
+
+  private markChunksDirty(changes: readonly Change[]): void {
+    for (const change of changes) {
+      if (change.kind === 'profile') continue;
+      const chunkIndexes = this.dirtyChunks.get(change.collection) ?? new Set();
+      this.dirtyChunks.set(
+        change.collection,
+        chunkIndexes.add(getChunkIndex(change.kind === 'put' ? change.record.id : change.id)),
+      );
+    }
+  }
+}
