@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+import { getColor, type ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/useTheme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+  return <Ionicons aria-hidden name={name} size={size} color={getColor(useTheme(), color)} />;
+}

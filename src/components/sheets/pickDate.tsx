@@ -1,0 +1,158 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Calendar } from 'react-native-calendars';
+import { useFormatters } from '@/i18n/formatters';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
+import { useToday } from '@/utils/clock';
+import { getLocalDate, getLocalNoon } from '@/utils/localDates';
+import { addDays, getWeekStart, type CalendarDate } from '@domain/dates';
+import { LIMITS } from '@domain/limits';
+import { addMonths } from 'date-fns/addMonths';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { SheetHeader } from './SheetHeader';
+import { openSheet } from './sheetStore';
+
+export interface DatePickerOptions {
+  title: string;
+  value?: CalendarDate | null;
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
+}
+
+interface MonthHeaderProps {
+  visibleDate: CalendarDate;
+  minDate: CalendarDate;
+  maxDate: CalendarDate;
+  onChange: (visibleDate: CalendarDate) => void;
+}
+
+function MonthHeader({ visibleDate, minDate, maxDate, onChange }: MonthHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const visibleMonth = visibleDate.slice(0, 7);
+  const weekDates = Array.from({ length: 7 }, (_, index) => addDays(getWeekStart(visibleDate), index));
+  const moveByMonths = (monthCount: number): void =>
+    onChange(getLocalDate(addMonths(getLocalNoon(visibleDate), monthCount)));
+  return (
+    <Column gap={12}>
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label={t('common.previousMonth')}
+          disabled={visibleMonth <= minDate.slice(0, 7)}
+          onPress={() => moveByMonths(-1)}
+        />
+        <Text variant="heading" align="center" flex={1}>
+          {formatDate(visibleDate, 'monthYear')}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('common.nextMonth')}
+          disabled={visibleMonth >= maxDate.slice(0, 7)}
+          onPress={() => moveByMonths(1)}
+        />
+      </Row>
+      <Row aria-hidden>
+        {weekDates.map((date) => (
+          <Text key={date} variant="caption" color="secondary" align="center" flex={1}>
+            {formatDate(date, 'weekday')}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+interface DayCellProps {
+  date: CalendarDate;
+  isSelected: boolean;
+  disabled: boolean;
+  onSelect: (date: CalendarDate) => void;
+}
+
+function DayCell({ date, isSelected, disabled, onSelect }: DayCellProps): ReactNode {
+  const styles = useStyles();
+  const { formatDate } = useFormatters();
+  const isToday = date === useToday();
+  return (
+    <Touchable
+      label={formatDate(date, 'full')}
+      aria-selected={isSelected}
+      disabled={disabled}
+      hitSlop={2}
+      onPress={() => onSelect(date)}
+      style={[
+        styles.day,
+        isToday && styles.today,
+        isSelected && styles.selectedDay,
+        disabled && styles.disabledDay,
+      ]}
+    >
+      <Text variant={isSelected || isToday ? 'bodyStrong' : 'body'} color={isSelected ? 'onPrimary' : 'text'}>
+        {Number(date.slice(8))}
+      </Text>
+    </Touchable>
+  );
+}
+
+function DatePicker({
+  title,
+  value,
+  minDate = LIMITS.minDate,
+  maxDate = LIMITS.maxDate,
+  onSelect,
+}: DatePickerOptions & Pick<DayCellProps, 'onSelect'>): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const today = useToday();
+  const initialDate = value ?? today;
+  const [visibleDate, setVisibleDate] = useState(initialDate < minDate ? minDate : initialDate);
+  return (
+    <>
+      <SheetHeader title={title} />
+      <Column gap={4}>
+        <MonthHeader
+          visibleDate={visibleDate}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={setVisibleDate}
+        />
+        <Calendar
+          initialDate={visibleDate}
+          firstDay={1}
+          hideExtraDays
+          customHeader={() => null}
+          style={styles.calendar}
+          theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 2 }}
+          dayComponent={({ date }) =>
+            date && (
+              <DayCell
+                date={date.dateString}
+                isSelected={date.dateString === value}
+                disabled={date.dateString < minDate || date.dateString > maxDate}
+                onSelect={onSelect}
+              />
+            )
+          }
+        />
+      </Column>
+    </>
+  );
+}
+
+/** Resolves to undefined when the user dismisses the calendar. */
+export function pickDate(options: DatePickerOptions): Promise<CalendarDate | undefined> {
+  return openSheet<CalendarDate>((closeSheet) => <DatePicker {...options} onSelect={closeSheet} />);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The height of six weeks, so that the sheet does not move between months.
+  calendar: { minHeight: 6 * 44, paddingLeft: 0, paddingRight: 0 },
+  day: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
+  today: { borderWidth: 1.5, borderColor: colors.primary },
+  selectedDay: { backgroundColor: colors.primary },
+  disabledDay: { opacity: 0.3 },
+}));

@@ -1,0 +1,42 @@
+export const terms = {
+  segment: {
+    close: 'Close circle',
+    client: 'Client',
+    partner: 'Partner',
+    prospect: 'Prospect',
+    wider: 'Wider circle',
+    team: 'Team',
+    recruitment: 'Recruitment',
+  },
+  segmentGroup: {
+    close: 'Close circle',
+    client: 'Clients',
+    partner: 'Partners',
+    prospect: 'Prospects',
+    wider: 'Wider circle',
+    team: 'Team',
+    recruitment: 'Recruitment',
+  },
+  channel: {
+    whatsapp: 'WhatsApp',
+    call: 'Call',
+    email: 'Email',
+    meeting: 'Meeting',
+    other: 'Other',
+  },
+  stage: {
+    prospect: 'Prospect',
+    valuation: 'Valuation',
+    mandate: 'Mandate',
+    offer: 'Offer',
+    agreement: 'Agreement',
+    sold: 'Sold',
+    lost: 'Lost',
+  },
+  propertyType: {
+    flat: 'Flat',
+    house: 'House',
+    land: 'Land',
+    other: 'Other',
+  },
+};

@@ -1,0 +1,16 @@
+export const units = {
+  euros: '€{{value}}',
+  thousandEuros: '€{{value}}k',
+  millionEuros: '€{{value}}M',
+  percent: '{{value}}%',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  weeks_one: '{{count}} week',
+  weeks_other: '{{count}} weeks',
+  months_one: '{{count}} month',
+  months_other: '{{count}} months',
+  years_one: '{{count}} year',
+  years_other: '{{count}} years',
+  rooms_one: '{{count}} room',
+  rooms_other: '{{count}} rooms',
+};

@@ -1,0 +1,3 @@
+import type { drafts as english } from '../en/drafts';
+
+export const drafts: typeof english = {};

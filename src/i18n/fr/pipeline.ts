@@ -1,0 +1,3 @@
+import type { pipeline as english } from '../en/pipeline';
+
+export const pipeline: typeof english = {};

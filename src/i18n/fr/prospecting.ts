@@ -1,0 +1,3 @@
+import type { prospecting as english } from '../en/prospecting';
+
+export const prospecting: typeof english = {};

@@ -1,0 +1,3 @@
+import type { simulator as english } from '../en/simulator';
+
+export const simulator: typeof english = {};

@@ -1,0 +1,3 @@
+import type { unsyncedChanges as english } from '../en/unsyncedChanges';
+
+export const unsyncedChanges: typeof english = {};
