@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function MatchingBuyersSection(_props: { propertyId: string }): ReactNode {
+  return null;
+}

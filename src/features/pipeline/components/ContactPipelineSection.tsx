@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ContactPipelineSection(_props: { contactId: string }): ReactNode {
+  return null;
+}

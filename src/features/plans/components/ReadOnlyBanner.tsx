@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { ProModule } from '../paywallRoute';
+
+export function ReadOnlyBanner(_props: { module: ProModule }): ReactNode {
+  return null;
+}

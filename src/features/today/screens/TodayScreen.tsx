@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTabBarInset } from '@/components/bottomInsets';
+import { Column } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/States';
+import { CoachCard } from '@/features/coach/components/CoachCard';
+import { TrialNotice } from '@/features/plans/components/TrialNotice';
+import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
+import { OfflineBanner, RejectedChangesBanner } from '@/features/sync/components/SyncBanners';
+import { useSyncRefreshControl } from '@/features/sync/hooks/useSyncRefreshControl';
+import { useRecords } from '@/sync/hooks';
+import { SPACING } from '@/theme/tokens';
+import { useToday } from '@/utils/clock';
+import { selectDueTasks, TASK_GROUPS, type TaskGroup } from '@domain/dueTasks';
+import { AddFirstContactButtons } from '../components/AddFirstContactButtons';
+import { BacklogCard } from '../components/BacklogCard';
+import { FinishedDayCard, WeekAheadCard } from '../components/FinishedDay';
+import { LockedTasksRow } from '../components/LockedTasksRow';
+import { TodayHeader } from '../components/TodayHeader';
+import { TodayListRow } from '../components/TodayListRow';
+import { buildGroupItems } from '../todayListItems';
+import { getAvailableTaskGroups, summarizeDayActivity } from '../todaySummary';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const today = useToday();
+  const groups = getAvailableTaskGroups(useEntitlements().hasProAccess);
+  const refreshControl = useSyncRefreshControl();
+  const paddingBottom = useTabBarInset();
+  const [expandedGroups, setExpandedGroups] = useState<Partial<Record<TaskGroup, boolean>>>({});
+
+  const dueTasks = useMemo(() => selectDueTasks(records, today), [records, today]);
+  const activity = useMemo(() => summarizeDayActivity(records.touches, today), [records.touches, today]);
+  const countTasks = (countedGroups: readonly TaskGroup[]): number =>
+    countedGroups.reduce((sum, group) => sum + dueTasks[group].length, 0);
+  const remainingCount = countTasks(groups);
+  const hasContacts = records.contacts.size > 0;
+
+  function toggleGroup(group: TaskGroup): void {
+    setExpandedGroups({ ...expandedGroups, [group]: !expandedGroups[group] });
+  }
+
+  const listHeader = (
+    <Column gap={SPACING.cardGap}>
+      <OfflineBanner />
+      <RejectedChangesBanner />
+      <TrialNotice />
+      {remainingCount === 0 && !hasContacts && (
+        <EmptyState icon="person-add" title={t('today.emptyTitle')} message={t('today.emptyMessage')}>
+          <AddFirstContactButtons />
+        </EmptyState>
+      )}
+      {remainingCount === 0 && hasContacts && <FinishedDayCard activity={activity} />}
+      <CoachCard />
+      {remainingCount === 0 && hasContacts && <WeekAheadCard groups={groups} />}
+      <BacklogCard cadenceTasks={dueTasks.cadence} />
+      {/* Adds one gap below the cards, and none when there is no card. */}
+      <View />
+    </Column>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<TodayHeader doneCount={activity.doneTaskCount} remainingCount={remainingCount} />}
+    >
+      <FlashList
+        data={groups.flatMap((group) =>
+          buildGroupItems(group, dueTasks[group], expandedGroups[group] ?? false),
+        )}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <TodayListRow item={item} onToggleGroup={toggleGroup} />}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={<LockedTasksRow taskCount={countTasks(TASK_GROUPS) - remainingCount} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={{
+          paddingTop: SPACING.cardGap,
+          paddingHorizontal: SPACING.gutter,
+          paddingBottom,
+        }}
+      />
+    </Screen>
+  );
+}
