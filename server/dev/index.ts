@@ -46,6 +46,9 @@ async function runDevServer(): Promise<void> {
   const server = await startServer(createDevApp(dependencies), dependencies, config.PORT);
   console.log(`Keyfolk API listening on http://localhost:${server.port}. Mail is saved in server/.mail.`);
 
+  // Tells `npm run dev` in the repository root to start Expo.
+  process.send?.(server.port);
+
   await waitForShutdownSignal();
   await server.stopServer();
   await smtpServer.stopServer();

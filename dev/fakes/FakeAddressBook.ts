@@ -1,0 +1,3 @@
+import type { AddressBook } from '@/services/interfaces/addressBook';
+
+export class FakeAddressBook implements AddressBook {}

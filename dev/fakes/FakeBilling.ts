@@ -1,0 +1,5 @@
+import type { Billing } from '@/services/interfaces/billing';
+
+export class FakeBilling implements Billing {
+  purchaseOutcome: 'succeed' | 'cancel' | 'fail' | 'unavailable' = 'succeed';
+}

@@ -1,0 +1,3 @@
+import type { Push } from '@/services/interfaces/push';
+
+export class FakePush implements Push {}

@@ -1,0 +1,11 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { Sharing } from '@/services/interfaces/sharing';
+
+export const browserSharing: Sharing = {
+  copyText: async (text) => {
+    await setStringAsync(text);
+  },
+  shareText: async (text) => {
+    window.alert(`A phone opens the share sheet with:\n\n${text}`);
+  },
+};
