@@ -1,1 +1,31 @@
-export const referrals = {};
+export const referrals = {
+  title: 'Invite agents',
+  invitationCaption: 'Earn a month of Pro',
+  monthsEarned_one: '{{count}} month earned',
+  monthsEarned_other: '{{count}} months earned',
+  offerTitle: 'Give {{referredTrialDays}} days, get a month',
+  offerMessage:
+    'Agents you invite try Pro for {{referredTrialDays}} days instead of {{trialDays}}. When they subscribe, you get a month of Pro.',
+  copyCode: 'Copy my code: {{code}}',
+  codeCopied: 'Code copied.',
+  shareCode: 'Share my code',
+  shareMessage:
+    'I use Keyfolk to keep in touch with my network and follow my sales. Sign up with my code {{code}} and try Pro for {{referredTrialDays}} days instead of {{trialDays}}.\n\nOnce the app is installed, this link fills in the code: {{link}}',
+  joinedCount: 'Joined',
+  subscribedCount: 'Subscribed',
+  daysEarned: 'Days earned',
+  listTitle: 'Your invitations',
+  unnamedInvitee: 'An invited agent',
+  joinedOn: 'Joined on {{date}}',
+  subscribedOn: 'Subscribed on {{date}}',
+  statuses: {
+    converted: '+{{rewardDays}} days',
+    trial: 'On trial',
+    free: 'Free plan',
+    deleted: 'Account closed',
+  },
+  emptyTitle: 'Nobody has joined yet',
+  emptyMessage: 'Share your code with a fellow agent. They appear here as soon as they sign up.',
+  offlineTitle: 'Your invitations need a connection',
+  offlineMessage: 'You can still copy and share your code.',
+};
