@@ -1,13 +1,12 @@
+import { addMonths } from 'date-fns/addMonths';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar } from 'react-native-calendars';
 import { useFormatters } from '@/i18n/formatters';
-import { createThemedStyles, useTheme } from '@/theme/useTheme';
+import { createThemedStyles } from '@/theme/useTheme';
 import { useToday } from '@/utils/clock';
 import { getLocalDate, getLocalNoon } from '@/utils/localDates';
 import { addDays, getWeekStart, type CalendarDate } from '@domain/dates';
 import { LIMITS } from '@domain/limits';
-import { addMonths } from 'date-fns/addMonths';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -22,6 +21,12 @@ export interface DatePickerOptions {
   maxDate?: CalendarDate;
 }
 
+/** Always returns six weeks from a Monday, so that the sheet keeps its height between months. */
+function listGridDates(visibleDate: CalendarDate): CalendarDate[] {
+  const firstDate = getWeekStart(`${visibleDate.slice(0, 7)}-01`);
+  return Array.from({ length: 6 * 7 }, (_, index) => addDays(firstDate, index));
+}
+
 interface MonthHeaderProps {
   visibleDate: CalendarDate;
   minDate: CalendarDate;
@@ -33,7 +38,7 @@ function MonthHeader({ visibleDate, minDate, maxDate, onChange }: MonthHeaderPro
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const visibleMonth = visibleDate.slice(0, 7);
-  const weekDates = Array.from({ length: 7 }, (_, index) => addDays(getWeekStart(visibleDate), index));
+  const weekDates = listGridDates(visibleDate).slice(0, 7);
   const moveByMonths = (monthCount: number): void =>
     onChange(getLocalDate(addMonths(getLocalNoon(visibleDate), monthCount)));
   return (
@@ -105,7 +110,6 @@ function DatePicker({
   maxDate = LIMITS.maxDate,
   onSelect,
 }: DatePickerOptions & Pick<DayCellProps, 'onSelect'>): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
   const today = useToday();
   const initialDate = value ?? today;
@@ -120,24 +124,20 @@ function DatePicker({
           maxDate={maxDate}
           onChange={setVisibleDate}
         />
-        <Calendar
-          initialDate={visibleDate}
-          firstDay={1}
-          hideExtraDays
-          customHeader={() => null}
-          style={styles.calendar}
-          theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 2 }}
-          dayComponent={({ date }) =>
-            date && (
-              <DayCell
-                date={date.dateString}
-                isSelected={date.dateString === value}
-                disabled={date.dateString < minDate || date.dateString > maxDate}
-                onSelect={onSelect}
-              />
-            )
-          }
-        />
+        <Row wrap style={styles.grid}>
+          {listGridDates(visibleDate).map((date) => (
+            <Column key={date} align="center" justify="center" style={styles.gridCell}>
+              {date.slice(0, 7) === visibleDate.slice(0, 7) && (
+                <DayCell
+                  date={date}
+                  isSelected={date === value}
+                  disabled={date < minDate || date > maxDate}
+                  onSelect={onSelect}
+                />
+              )}
+            </Column>
+          ))}
+        </Row>
       </Column>
     </>
   );
@@ -149,8 +149,8 @@ export function pickDate(options: DatePickerOptions): Promise<CalendarDate | und
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The height of six weeks, so that the sheet does not move between months.
-  calendar: { minHeight: 6 * 44, paddingLeft: 0, paddingRight: 0 },
+  grid: { justifyContent: 'center' },
+  gridCell: { width: '14.2%', height: 44 },
   day: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
   today: { borderWidth: 1.5, borderColor: colors.primary },
   selectedDay: { backgroundColor: colors.primary },
