@@ -52,16 +52,11 @@ const HANDLERS: { [T in MutationType]: MutationHandler<T> } = {
   'match.setDismissed': setMatchDismissed,
 };
 
-/** JSON omits undefined fields. Without this, the phone would store a value that the server never receives. */
-function removeUndefinedFields<T extends MutationType>(mutation: Mutation<T>): Mutation<T> {
-  return JSON.parse(JSON.stringify(mutation)) as Mutation<T>;
-}
-
 /** Returns the changes that `mutation` makes, or a rejection. It runs on the phone and on the server, and modifies nothing. */
 export function applyMutation<T extends MutationType>(
   records: Records,
   mutation: Mutation<T>,
 ): MutationResult {
   const handleMutation: MutationHandler<T> = HANDLERS[mutation.type];
-  return handleMutation(records, removeUndefinedFields(mutation));
+  return handleMutation(records, mutation);
 }
