@@ -10,8 +10,10 @@ import {
 import { StorageError, type UserStorage } from './UserStorage';
 
 const FORMAT_VERSION = 1;
-/** Chunks keep each value under Android's 2 MB read limit, and keep the write for one change small. */
+/** Chunks keep the write for one change small. */
 const CHUNK_COUNT = 64;
+/** Android cannot read back a value over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+const MAX_VALUE_LENGTH = 600_000;
 const KEY_PREFIX = 'cache/';
 const METADATA_KEY = 'metadata';
 
@@ -39,19 +41,25 @@ function parseItem<T>(items: Map<string, string | null>, key: string): T {
   }
 }
 
-function serializeChunks(
-  records: Records,
-  collection: Collection,
-  chunkIndexes: Set<number>,
-): [string, string][] {
+/** Returns one JSON array, or several when very long notes make the chunk too large for one value. */
+function serializeChunk(records: AnyRecord[]): string[] {
+  const value = JSON.stringify(records);
+  if (value.length <= MAX_VALUE_LENGTH || records.length === 1) return [value];
+  const middleIndex = Math.floor(records.length / 2);
+  return [records.slice(0, middleIndex), records.slice(middleIndex)].flatMap(serializeChunk);
+}
+
+function groupIntoChunks(records: Iterable<AnyRecord>, chunkIndexes: Set<number>): Map<number, AnyRecord[]> {
   const chunks = new Map([...chunkIndexes].map((index): [number, AnyRecord[]] => [index, []]));
-  for (const record of records[collection].values()) chunks.get(getChunkIndex(record.id))?.push(record);
-  return [...chunks].map(([index, chunk]) => [`${KEY_PREFIX}${collection}/${index}`, JSON.stringify(chunk)]);
+  for (const record of records) chunks.get(getChunkIndex(record.id))?.push(record);
+  return chunks;
 }
 
 /** Stores the last pulled snapshot. It can always be rebuilt by a full pull. */
 export class RecordCache {
   private readonly dirtyChunks = new Map<Collection, Set<number>>();
+  /** The keys of the chunks that are stored in several values. */
+  private readonly splitChunkKeys = new Set<string>();
   private isReplacementPending = false;
 
   constructor(private readonly storage: UserStorage) {}
@@ -63,6 +71,9 @@ export class RecordCache {
     const { formatVersion, cursor, profile } = parseItem<Metadata>(items, METADATA_KEY);
     if (formatVersion !== FORMAT_VERSION) return null;
     const keys = [...items.keys()];
+    for (const key of keys) {
+      if (key.endsWith('/1')) this.splitChunkKeys.add(KEY_PREFIX + key.slice(0, -1));
+    }
     const lists = COLLECTIONS.map((collection) => [
       collection,
       keys
@@ -83,17 +94,32 @@ export class RecordCache {
   ): Promise<void> {
     this.markChunksDirty(changes);
     this.isReplacementPending ||= isFullPull;
-    if (this.isReplacementPending) {
-      await this.storage.removeItems([KEY_PREFIX + METADATA_KEY]);
-      await this.storage.removeItemsWithPrefix(KEY_PREFIX);
-    }
+    if (this.isReplacementPending) await this.removeChunks(KEY_PREFIX);
     for (const [collection, chunkIndexes] of this.dirtyChunks) {
-      await this.storage.writeItems(serializeChunks(records, collection, chunkIndexes));
+      await this.writeChunks(collection, groupIntoChunks(records[collection].values(), chunkIndexes));
     }
     const metadata: Metadata = { formatVersion: FORMAT_VERSION, cursor, profile: records.profile };
     await this.storage.writeItem(KEY_PREFIX + METADATA_KEY, JSON.stringify(metadata));
     this.dirtyChunks.clear();
     this.isReplacementPending = false;
+  }
+
+  private async writeChunks(collection: Collection, chunks: Map<number, AnyRecord[]>): Promise<void> {
+    const items: [string, string][] = [];
+    for (const [chunkIndex, chunk] of chunks) {
+      const chunkKey = `${KEY_PREFIX}${collection}/${chunkIndex}/`;
+      const values = serializeChunk(chunk);
+      if (values.length > 1) this.splitChunkKeys.add(chunkKey);
+      if (this.splitChunkKeys.has(chunkKey)) await this.removeChunks(chunkKey);
+      values.forEach((value, partIndex) => items.push([chunkKey + partIndex, value]));
+    }
+    await this.storage.writeItems(items);
+  }
+
+  /** Removes the metadata first, so that an interruption leaves no cache rather than an incomplete one. */
+  private async removeChunks(keyPrefix: string): Promise<void> {
+    await this.storage.removeItems([KEY_PREFIX + METADATA_KEY]);
+    await this.storage.removeItemsWithPrefix(keyPrefix);
   }
 
   private markChunksDirty(changes: readonly Change[]): void {
