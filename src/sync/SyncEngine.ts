@@ -69,6 +69,11 @@ export class SyncEngine {
     return records;
   }
 
+  /** Returns the server's records as last pulled, without the pending entries. */
+  getSyncedRecords(): Records | null {
+    return this.snapshot?.records ?? null;
+  }
+
   /** Saves one user action and shows its result. Rejects with `MutationRejectedError` or `StorageError`, and then changes nothing. */
   submitMutations(requests: readonly MutationRequest[], { isUndoable = false } = {}): Promise<void> {
     const mutations = requests.map((request) => this.createMutation(request));
