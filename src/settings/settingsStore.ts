@@ -3,14 +3,20 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { KeyValueStorage } from '@/services/interfaces/storage';
 import type { Locale } from '@domain/records';
 
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
 /** Preferences of this phone. They are not synced. */
 export interface Settings {
   language: Locale | 'system';
   theme: 'system' | 'light' | 'dark';
   crashReportsEnabled: boolean;
   reminderEnabled: boolean;
-  /** Local time of the daily reminder, as `HH:mm`. */
-  reminderTime: string;
+  /** In the phone's time zone. */
+  reminderTime: TimeOfDay;
+  reminderOfferDismissed: boolean;
 }
 
 export interface SettingsState {
@@ -27,7 +33,8 @@ const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   crashReportsEnabled: false,
   reminderEnabled: false,
-  reminderTime: '09:00',
+  reminderTime: { hour: 9, minute: 0 },
+  reminderOfferDismissed: false,
 };
 
 export function createSettingsStore(storage: KeyValueStorage): SettingsStore {

@@ -1,1 +1,36 @@
-export const reminders = {};
+export const reminders = {
+  title: 'Daily reminder',
+  channelName: 'Reminders',
+  timeFormat: '{{hour}}:{{minute}}',
+  off: 'Off',
+  toggle: 'Remind me each day',
+  time: 'Time',
+  timeTitle: 'Remind me at',
+  hour: 'Hour',
+  minutes: 'Minutes',
+  optionLabel: '{{label}}: {{value}}',
+  explanation:
+    'One notification a day at most, and none when nothing is due. It works offline, and a tap opens Today.',
+  preview: 'Preview',
+  previewDate: 'Preview · {{date}}',
+  nextDate: 'Next reminder · {{date}}',
+  emptyPreviewTitle: 'Nothing is due in the next 30 days',
+  emptyPreviewBody: 'Your reminder will name the people to contact.',
+  digest: {
+    title_one: '{{count}} action due today',
+    title_other: '{{count}} actions due today',
+    allNames: 'On your list: {{names}}.',
+    firstNames: 'Start with {{names}}.',
+    nameList: '{{firstItems}} and {{lastItem}}',
+  },
+  deniedTitle: 'Notifications are off for Keyfolk',
+  deniedMessage:
+    'Allow them in your phone’s settings to get one reminder a day, naming the people to contact.',
+  openSettings: 'Open Settings',
+  offerTitle: 'Keep it up tomorrow',
+  offerMessage: 'Get one reminder at {{time}} on days when someone is due.',
+  offerAccept: 'Remind me',
+  offerDecline: 'No thanks',
+  enabledToast: 'Daily reminder set for {{time}}.',
+  changeTime: 'Change',
+};
