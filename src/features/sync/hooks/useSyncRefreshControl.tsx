@@ -4,14 +4,16 @@ import { useSession } from '@/session/useSession';
 import { useTheme } from '@/theme/useTheme';
 
 /** Returns the `refreshControl` of a list that syncs when pulled. */
-export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
+export function useSyncRefreshControl(
+  refetchQuery?: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> {
   const { engine } = useSession();
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshRecords(): Promise<void> {
     setIsRefreshing(true);
-    await engine.runSync();
+    await Promise.all([engine.runSync(), refetchQuery?.()]);
     setIsRefreshing(false);
   }
 
