@@ -16,3 +16,18 @@ export function getPlanStatus(profile: Profile, now: Timestamp): PlanStatus {
   const endDate = getLocalDate(endTimes[tier] ?? now);
   return { tier, endDate, remainingDayCount: countDaysBetween(getLocalDate(now), endDate) };
 }
+
+interface PlanEnd {
+  field: 'trialEndsAt' | 'unlimitedUntil' | 'proUntil';
+  endsAt: Timestamp;
+}
+
+/** Unlimited includes Pro, so `proUntil` is listed only when it outlasts `unlimitedUntil`. */
+export function listPlanEnds({ trialEndsAt, unlimitedUntil, proUntil }: Profile): PlanEnd[] {
+  const planEnds: PlanEnd[] = [];
+  if (trialEndsAt !== null) planEnds.push({ field: 'trialEndsAt', endsAt: trialEndsAt });
+  if (unlimitedUntil !== null) planEnds.push({ field: 'unlimitedUntil', endsAt: unlimitedUntil });
+  if (proUntil !== null && proUntil !== unlimitedUntil)
+    planEnds.push({ field: 'proUntil', endsAt: proUntil });
+  return planEnds;
+}

@@ -140,7 +140,6 @@ export const plans = {
     subscribedMessage: 'A purchase adds to those days.',
     loadError: 'The store did not send its prices. Check your connection and try again.',
     restore: 'Restore purchases',
-    restoring: 'Restoring purchases',
     terms: 'Terms',
     privacy: 'Privacy',
   },

@@ -153,7 +153,6 @@ export const plans: typeof english = {
     subscribedMessage: 'Un achat s’ajoute à ces jours.',
     loadError: 'La boutique n’a pas transmis ses tarifs. Vérifiez votre connexion et réessayez.',
     restore: 'Restaurer les achats',
-    restoring: 'Restauration des achats',
     terms: 'CGU',
     privacy: 'Confidentialité',
   },

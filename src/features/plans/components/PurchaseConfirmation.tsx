@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/States';
+import { RejectedChangesBanner } from '@/features/sync/components/SyncBanners';
+import { useFormatters } from '@/i18n/formatters';
+import { getLocalDate } from '@/utils/localDates';
+import { goBack } from '@/utils/navigation';
+import type { ActivatedPlan } from '../checkout';
+
+export function PurchaseConfirmation({ plan, endsAt, isRestored }: ActivatedPlan): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const values = { plan: t(`plans.names.${plan}`), date: formatDate(getLocalDate(endsAt), 'longWithYear') };
+  return (
+    <Screen
+      header={<Header variant="close" />}
+      footer={<Button label={t('common.continue')} onPress={goBack} />}
+    >
+      <EmptyState
+        icon="checkmark-done"
+        title={isRestored ? t('plans.purchase.restoredTitle') : t('plans.purchase.successTitle', values)}
+        message={t('plans.purchase.successMessage', values)}
+      >
+        {/* The changes that the free plan refused can be retried from now on. */}
+        <RejectedChangesBanner />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { addDays, type CalendarDate } from '@domain/dates';
+import type { Entitlements } from '@domain/entitlements';
+import type { Records } from '@domain/recordSet';
+
+export const USAGE_KINDS = ['contacts', 'aiUses', 'emails'] as const;
+
+export type UsageKind = (typeof USAGE_KINDS)[number];
+
+interface Usage {
+  usedCount: number;
+  limit: number | null;
+}
+
+export function summarizeUsage(
+  { profile, contacts }: Records,
+  entitlements: Entitlements,
+  today: CalendarDate,
+): Record<UsageKind, Usage> {
+  // The cached profile holds last month's counters until the first sync of a new month.
+  const hasCurrentCounters = profile.usageMonth >= today.slice(0, 7);
+  return {
+    contacts: { usedCount: contacts.size, limit: entitlements.contactLimit },
+    aiUses: { usedCount: hasCurrentCounters ? profile.aiUsesMonth : 0, limit: entitlements.aiUseLimit },
+    emails: { usedCount: hasCurrentCounters ? profile.emailsMonth : 0, limit: entitlements.emailLimit },
+  };
+}
+
+/** Returns the 1st of the next month. */
+export function getUsageResetDate(today: CalendarDate): CalendarDate {
+  const dateInNextMonth = addDays(`${today.slice(0, 7)}-01`, 31);
+  return `${dateInNextMonth.slice(0, 7)}-01`;
+}

@@ -1,0 +1,83 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonList } from '@/components/Skeleton';
+import { NoResults } from '@/components/States';
+import { OfflineBanner } from '@/features/sync/components/SyncBanners';
+import { getErrorMessage } from '@/features/sync/hooks/useErrorHandler';
+import { useSession } from '@/session/useSession';
+import { useIsOnline } from '@/sync/hooks';
+import { RADII } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+import type { Referral } from '../api/referralsApi';
+import { ReferralCodeCard } from '../components/ReferralCodeCard';
+import { ReferralList } from '../components/ReferralList';
+import { useReferrals } from '../hooks/useReferrals';
+
+function ReferralResults({ query }: { query: UseQueryResult<Referral[]> }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (query.data) return <ReferralList referrals={query.data} />;
+  if (!isOnline) {
+    return (
+      <Card>
+        <NoResults
+          icon="cloud-offline"
+          title={t('referrals.offlineTitle')}
+          message={t('referrals.offlineMessage')}
+        />
+      </Card>
+    );
+  }
+  if (query.isError) {
+    return (
+      <Card>
+        <NoResults icon="alert-circle" title={t('common.errorTitle')} message={getErrorMessage(query.error)}>
+          <Button label={t('common.retry')} icon="refresh" variant="soft" onPress={() => query.refetch()} />
+        </NoResults>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Skeleton height={90} borderRadius={RADII.card} />
+      <SkeletonList rowCount={3} />
+    </>
+  );
+}
+
+export function ReferralScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { engine } = useSession();
+  const query = useReferrals();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshReferrals(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all([query.refetch(), engine.runSync()]);
+    setIsRefreshing(false);
+  }
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshReferrals}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+  return (
+    <Screen header={<Header title={t('referrals.title')} />} refreshControl={refreshControl}>
+      <OfflineBanner />
+      <ReferralCodeCard />
+      <ReferralResults query={query} />
+    </Screen>
+  );
+}
