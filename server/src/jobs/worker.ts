@@ -18,5 +18,7 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
     crontab: [ACCOUNT_CRONTAB, CAMPAIGNS_CRONTAB].join('\n'),
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Fires the jobs' abort signal as soon as the worker is asked to stop.
+    gracefulShutdownAbortTimeout: 0,
   });
 }
