@@ -9,10 +9,7 @@ import {
   type ProspectingStepTitle,
   type StepTitle,
 } from '@domain/sequences';
-
-function isPostSaleStepTitle(title: StepTitle): title is PostSaleStepTitle {
-  return title.startsWith('postsale.');
-}
+import { isPostSaleStepTitle } from './sequenceSteps';
 
 function getStepKey(title: StepTitle): `pipeline.${PostSaleStepTitle}` | ProspectingStepTitle {
   return isPostSaleStepTitle(title) ? `pipeline.${title}` : title;

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { useRecords } from '@/sync/hooks';
+import { useToday } from '@/utils/clock';
+import { selectSequenceTasks } from '@domain/sequences';
+import { summarizeLead, type LeadSummary } from '../leadSummaries';
+
+export function useLeadSummary(leadId: string): LeadSummary | undefined {
+  const records = useRecords();
+  const today = useToday();
+  return useMemo(() => {
+    const lead = records.leads.get(leadId);
+    return lead && summarizeLead(records, lead, selectSequenceTasks(records, lead.sequenceId), today);
+  }, [records, leadId, today]);
+}
