@@ -26,6 +26,11 @@ const getSearchText = memoizeByContact((contact) =>
   normalizeText([contact.name, contact.email, contact.phoneE164, contact.notes].join(' ')),
 );
 
+/** Computes the search text ahead of a search, which otherwise computes it on demand. */
+export function indexContacts(contacts: readonly SearchableContact[]): void {
+  contacts.forEach(getSearchText);
+}
+
 /** Drops the trunk and international prefixes, so that `06 12 34` is found in `+33612345678`. */
 function getPhoneQueryDigits(query: string): string {
   return PHONE_QUERY_PATTERN.test(query) ? query.replace(/\(0\)|\D/g, '').replace(/^0+/, '') : '';

@@ -1,0 +1,1 @@
+export { TouchHistoryScreen as default } from '@/features/network/screens/TouchHistoryScreen';
