@@ -16,6 +16,9 @@ export function createOidcIdentityProvider({
 }: AppConfig): IdentityProvider {
   async function requestIdToken(): Promise<string | null> {
     const discovery = await fetchDiscoveryAsync(oidcIssuer.replace(/\/$/, ''));
+    // The library parses an error response as a document without endpoints.
+    if (!discovery.authorizationEndpoint)
+      throw new Error(`OIDC discovery has no authorization_endpoint: issuer=${oidcIssuer}`);
     // The router also receives the redirect on Android, so it names the screen that is already open.
     const redirectUri = makeRedirectUri({ native: 'keyfolk://sign-in' });
     const request = new AuthRequest({
@@ -26,7 +29,9 @@ export function createOidcIdentityProvider({
       usePKCE: true,
     });
     const result = await request.promptAsync(discovery);
-    if (result.type === 'error') throw new Error(`OIDC authorization failed: code=${result.error?.code}`);
+    // A provider answers `access_denied` when the user cancels on its own page.
+    if (result.type === 'error' && result.error?.code !== 'access_denied')
+      throw new Error(`OIDC authorization failed: code=${result.error?.code}`);
     if (result.type !== 'success') return null;
 
     const { idToken } = await exchangeCodeAsync(
@@ -42,5 +47,5 @@ export function createOidcIdentityProvider({
     return idToken;
   }
 
-  return { buttonLabel: oidcButtonLabel ?? null, requestIdToken };
+  return { buttonLabel: oidcButtonLabel || null, requestIdToken };
 }
