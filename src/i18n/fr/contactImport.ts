@@ -1,3 +1,65 @@
 import type { contactImport as english } from '../en/contactImport';
 
-export const contactImport: typeof english = {};
+export const contactImport: typeof english = {
+  title: 'Importer des contacts',
+  entryCount_one: '{{count}} sur ce téléphone',
+  entryCount_other: '{{count}} sur ce téléphone',
+  sharedCount_one: '{{count}} partagé avec Keyfolk',
+  sharedCount_other: '{{count}} partagés avec Keyfolk',
+  search: 'Rechercher dans le répertoire',
+  segmentLabel: 'Ajouter la sélection à',
+  selectAll: 'Tout cocher',
+  deselectAll: 'Tout décocher',
+  duplicate: 'Dans le réseau',
+  invalidNumber: 'Numéro à vérifier',
+  noNumber: 'Aucun numéro',
+  distributionHint: 'Les premières relances sont étalées dans le temps.',
+  allDuplicates: 'Tout le monde est déjà dans votre réseau.',
+  remaining_one: 'Offre gratuite : encore {{count}} place.',
+  remaining_other: 'Offre gratuite : encore {{count}} places.',
+  limitReached: 'Offre gratuite : limite atteinte.',
+  upgrade: 'Passer à Pro',
+  submitEmpty: 'Cochez les personnes à importer',
+  submit_one: 'Importer {{count}} contact',
+  submit_other: 'Importer {{count}} contacts',
+  addManually: 'Ajouter un contact à la main',
+  readError: 'Keyfolk n’a pas pu lire le répertoire de ce téléphone.',
+  explanation: {
+    title: 'C’est vous qui choisissez',
+    message:
+      'Votre téléphone va vous proposer de partager ses contacts avec Keyfolk. Seules les personnes cochées sont envoyées vers votre compte. Les autres restent sur votre téléphone.',
+  },
+  denied: {
+    title: 'Keyfolk n’a pas accès à vos contacts',
+    message:
+      'Autorisez l’accès dans les réglages pour choisir des personnes de votre répertoire. Seules celles que vous cochez sont enregistrées dans votre compte.',
+    openSettings: 'Ouvrir les réglages',
+    requestAgain: 'Me redemander',
+  },
+  limited: {
+    message: 'Keyfolk ne voit que les contacts que vous avez partagés.',
+    extend: 'En ajouter',
+    emptyTitle: 'Aucun contact partagé',
+    choose: 'Choisir des contacts',
+  },
+  empty: {
+    title: 'Votre répertoire est vide',
+    message: 'Commencez par une personne qui vous fait déjà confiance. Un nom suffit.',
+  },
+  progress: {
+    title: 'Ajout à votre réseau',
+    count: '{{savedCount}} sur {{totalCount}}',
+  },
+  result: {
+    title_one: '{{count}} contact importé',
+    title_other: '{{count}} contacts importés',
+    dueToday_one: 'Commencez par {{count}} personne aujourd’hui. Keyfolk vous dira qui contacter ensuite.',
+    dueToday_other: 'Commencez par {{count}} personnes aujourd’hui. Keyfolk vous dira qui contacter ensuite.',
+    dueLater: 'Votre journée est déjà remplie : les premières relances viendront les jours plus calmes.',
+    missingPhone_one: '{{count}} contact sans numéro valide.',
+    missingPhone_other: '{{count}} contacts sans numéro valide.',
+    missingPhoneHint: 'Tout numéro à vérifier est conservé dans les notes.',
+    cadence: 'Une relance tous les {{dayCount}} jours',
+    openToday: 'Voir ma journée',
+  },
+};
