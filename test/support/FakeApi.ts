@@ -16,6 +16,7 @@ export class FakeApi {
   handlers = {
     'POST /auth/session': () => ({ token: 'session-token', profile: this.records.profile }),
     'DELETE /auth/session': () => null,
+    'POST /ai/coach': () => ({ tasks: [] }),
     'POST /sync': ({ mutations }) => ({ results: mutations.map((mutation) => this.applyMutation(mutation)) }),
     'GET /sync': () => ({
       profile: this.records.profile,
