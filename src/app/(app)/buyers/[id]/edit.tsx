@@ -1,0 +1,1 @@
+export { EditBuyerScreen as default } from '@/features/buyers/screens/EditBuyerScreen';

@@ -1,0 +1,1 @@
+export { BuyerScreen as default } from '@/features/buyers/screens/BuyerScreen';

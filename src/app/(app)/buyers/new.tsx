@@ -1,0 +1,1 @@
+export { NewBuyerScreen as default } from '@/features/buyers/screens/NewBuyerScreen';
