@@ -3,10 +3,14 @@ import {
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
   type CountryCode,
+  type PhoneNumber,
 } from 'libphonenumber-js/max';
 
 /** These share France's national numbering plan but have their own calling codes. */
 const FRENCH_OVERSEAS_COUNTRIES: CountryCode[] = ['RE', 'YT', 'GP', 'MQ', 'GF', 'PM'];
+
+/** The plus and 15 digits. The library accepts longer numbers for some countries. */
+const MAX_E164_LENGTH = 16;
 
 function cleanPhoneInput(input: string): string {
   return input
@@ -20,16 +24,29 @@ function getCandidateCountries(countryCode: string): CountryCode[] {
   return isSupportedCountry(countryCode) ? [countryCode] : [];
 }
 
+/** The library keeps a trunk prefix when the number is too short without it, which hides a missing digit. */
+function hasMissingDigit(phoneNumber: PhoneNumber): boolean {
+  const { countryCallingCode, nationalNumber } = phoneNumber;
+  if (!nationalNumber.startsWith('0') || phoneNumber.isValid()) return false;
+  return validatePhoneNumberLength(`+${countryCallingCode}${nationalNumber.slice(1)}`) === 'TOO_SHORT';
+}
+
+function hasPossibleLength(phoneNumber: PhoneNumber): boolean {
+  return (
+    phoneNumber.isPossible() && phoneNumber.number.length <= MAX_E164_LENGTH && !hasMissingDigit(phoneNumber)
+  );
+}
+
 /** Returns the number in E.164, or null. A number with a calling code needs only a possible length, so new ranges pass. */
 export function normalizePhoneNumber(input: string, countryCode: string): string | null {
   const text = cleanPhoneInput(input);
   if (text.startsWith('+')) {
     const phoneNumber = parsePhoneNumberFromString(text);
-    return phoneNumber?.isPossible() ? phoneNumber.number : null;
+    return phoneNumber && hasPossibleLength(phoneNumber) ? phoneNumber.number : null;
   }
   for (const country of getCandidateCountries(countryCode)) {
     const phoneNumber = parsePhoneNumberFromString(text, country);
-    if (phoneNumber?.isValid()) return phoneNumber.number;
+    if (phoneNumber?.isValid() && hasPossibleLength(phoneNumber)) return phoneNumber.number;
   }
   return null;
 }
@@ -39,11 +56,11 @@ export function getPhoneNumberProblem(
   input: string,
   countryCode: string,
 ): 'tooShort' | 'tooLong' | 'invalid' {
-  const lengthProblem = validatePhoneNumberLength(
-    cleanPhoneInput(input),
-    getCandidateCountries(countryCode)[0],
-  );
-  if (lengthProblem === 'TOO_SHORT') return 'tooShort';
+  const text = cleanPhoneInput(input);
+  const [country] = getCandidateCountries(countryCode);
+  const phoneNumber = parsePhoneNumberFromString(text, country);
+  const lengthProblem = validatePhoneNumberLength(text, country);
+  if (lengthProblem === 'TOO_SHORT' || (phoneNumber && hasMissingDigit(phoneNumber))) return 'tooShort';
   return lengthProblem === 'TOO_LONG' ? 'tooLong' : 'invalid';
 }
 

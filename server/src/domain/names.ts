@@ -24,6 +24,20 @@ const HONORIFICS = new Set([
   'sra',
 ]);
 const CONJUNCTIONS = new Set(['et', 'and', 'und']);
+const SURNAME_PARTICLES = new Set([
+  'da',
+  'de',
+  'del',
+  'der',
+  'des',
+  'di',
+  'du',
+  'el',
+  'la',
+  'le',
+  'van',
+  'von',
+]);
 const ORGANIZATION_WORDS = new Set([
   'agence',
   'agency',
@@ -63,28 +77,64 @@ const ORGANIZATION_WORDS = new Set([
   'syndic',
 ]);
 
-/** Returns the words of a name, without emoji, digits and remarks in brackets. */
+/** Matches `J.`, `J-P` and capitals without a vowel, such as `JP`. */
+const INITIALS_PATTERN = /^(\p{L}(-\p{L})?\.?|[BCDFGHJ-NP-TV-XZ]{2,3})$/u;
+
+/** Returns the words of a name, without emoji, digits, and remarks in brackets or after a dash. */
 function splitNameWords(name: string): string[] {
   return (
     name
       .normalize('NFC')
       .replace(/[([].*?[)\]]/g, ' ')
-      .match(/\p{L}[\p{L}\p{M}'’-]*/gu) ?? []
+      .replace(/\s[-–—|]\s.*/, '')
+      .match(/\p{L}[\p{L}\p{M}'’-]*\.?|&/gu) ?? []
   );
 }
 
-function isPersonalWord(word: string): boolean {
+/** True for each word of `M. et Mme`. */
+function isTitleWord(word: string): boolean {
   const normalizedWord = normalizeText(word);
-  return !HONORIFICS.has(normalizedWord) && !CONJUNCTIONS.has(normalizedWord);
+  return word === '&' || HONORIFICS.has(normalizedWord) || CONJUNCTIONS.has(normalizedWord);
+}
+
+function removeTitle(words: string[]): string[] {
+  const nameIndex = words.findIndex((word) => !isTitleWord(word));
+  return nameIndex === -1 ? [] : words.slice(nameIndex);
+}
+
+function removeParticles(words: string[]): string[] {
+  return words.filter((word) => !SURNAME_PARTICLES.has(word.toLowerCase()));
 }
 
 function isUpperCase(word: string): boolean {
   return word === word.toUpperCase();
 }
 
+function isMixedCase(word: string): boolean {
+  return !isUpperCase(word) && word !== word.toLowerCase();
+}
+
 function capitalizeName(word: string): string {
-  if (!isUpperCase(word) && word !== word.toLowerCase()) return word;
+  if (isMixedCase(word)) return word;
   return word.toLowerCase().replace(/(^|-)\p{L}/gu, (letter) => letter.toUpperCase());
+}
+
+/** Returns the words on the side of the comma that holds the first name: `Le Goff, Yann` or `Marie, notaire`. */
+function selectCommaSide(name: string): string[] {
+  const [wordsBefore = [], wordsAfter = []] = name.split(/,(?![^(]*\))/).map(splitNameWords);
+  const isRemark = wordsBefore.some(isMixedCase) && !wordsAfter.some(isMixedCase);
+  const isSurnameFirst = removeParticles(wordsBefore).length <= 1 && wordsAfter.length > 0 && !isRemark;
+  return isSurnameFirst ? wordsAfter : wordsBefore;
+}
+
+function findFirstNameWord(words: string[]): string | undefined {
+  const mainWords = removeParticles(words);
+  const [firstWord] = mainWords;
+  // Capitals beside a mixed-case word mark the surname.
+  if (firstWord && isUpperCase(firstWord) && !INITIALS_PATTERN.test(firstWord) && mainWords.some(isMixedCase))
+    return mainWords.find(isMixedCase);
+  // A name that starts with a particle starts with the surname.
+  return firstWord === words[0] ? firstWord : undefined;
 }
 
 /**
@@ -92,12 +142,14 @@ function capitalizeName(word: string): string {
  * `Mme Dupont` stays whole. An organization, initials or a bare number give null.
  */
 export function getFirstName(name: string): string | null {
-  const words = splitNameWords(name.replace(/^\s*\S+,(?=.*\p{L})/u, ''));
-  if (name.includes('@') || words.some((word) => ORGANIZATION_WORDS.has(normalizeText(word)))) return null;
-  const personalWords = words.filter(isPersonalWord);
-  if (personalWords.length === 1 && words[0] !== personalWords[0]) return words.join(' ');
-  const firstName = personalWords.find((word) => !isUpperCase(word)) ?? personalWords[0];
-  return firstName && firstName.length > 1 ? capitalizeName(firstName) : null;
+  const isOrganization = splitNameWords(name).some((word) => ORGANIZATION_WORDS.has(normalizeText(word)));
+  if (isOrganization || name.includes('@')) return null;
+  const words = selectCommaSide(name);
+  const untitledWords = removeTitle(words);
+  const hasTitle = untitledWords.length < words.length;
+  if (hasTitle && removeParticles(untitledWords).length === 1) return words.join(' ');
+  const firstName = findFirstNameWord(untitledWords);
+  return firstName && !INITIALS_PATTERN.test(firstName) ? capitalizeName(firstName.replace('.', '')) : null;
 }
 
 export function getGreetingName(contact: Pick<Contact, 'name' | 'greetingName'>): string | null {
@@ -111,8 +163,8 @@ export function getShortName(name: string): string {
 
 /** Returns up to two capital letters, or an empty string for a name without letters. */
 export function getInitials(name: string): string {
-  const letters = splitNameWords(name)
-    .filter((word, index) => index > 0 || isPersonalWord(word))
+  const letters = removeTitle(splitNameWords(name))
+    .filter((word) => word !== '&')
     .map((word) => [...word][0]);
   return (letters.length > 2 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase();
 }

@@ -3,7 +3,7 @@ import { compareStrings, normalizeText } from '@domain/text';
 
 export type SearchableContact = Pick<Contact, 'name' | 'phoneE164' | 'email' | 'notes'>;
 
-const PHONE_QUERY_PATTERN = /^[\d\s\p{Cf}+().\-/]+$/u;
+const PHONE_QUERY_PATTERN = /^[\d\s\p{Cf}\p{Pd}+()./]+$/u;
 
 /** Records are immutable, so the result for one object never changes. */
 function memoizeByContact(
@@ -22,8 +22,9 @@ function memoizeByContact(
 
 export const getNameKey = memoizeByContact((contact) => normalizeText(contact.name));
 
-const getSearchText = memoizeByContact((contact) =>
-  normalizeText([contact.name, contact.email, contact.phoneE164, contact.notes].join(' ')),
+/** Apostrophes are removed from the name, so that `ndiaye` finds N’Diaye as `n'diaye` does. */
+const getSearchText = memoizeByContact(({ name, email, phoneE164, notes }) =>
+  normalizeText([name.replace(/['’]/g, ''), email, phoneE164, notes].join(' ')),
 );
 
 /** Computes the search text ahead of a search, which otherwise computes it on demand. */
@@ -32,8 +33,8 @@ export function indexContacts(contacts: readonly SearchableContact[]): void {
 }
 
 /** Drops the trunk and international prefixes, so that `06 12 34` is found in `+33612345678`. */
-function getPhoneQueryDigits(query: string): string {
-  return PHONE_QUERY_PATTERN.test(query) ? query.replace(/\(0\)|\D/g, '').replace(/^0+/, '') : '';
+function getPhoneQueryDigits(query: string): string | null {
+  return PHONE_QUERY_PATTERN.test(query) ? query.replace(/\(0\)|\D/g, '').replace(/^0+/, '') : null;
 }
 
 /** Searches name, phone, email and notes, ignoring case, accents, ligatures and word order. Keeps the order of `contacts`. */
@@ -50,7 +51,7 @@ export function searchContacts<T extends SearchableContact>(
     );
 
   const digits = getPhoneQueryDigits(trimmedQuery);
-  if (digits !== '')
+  if (digits !== null)
     return contacts.filter(
       (contact) => contact.phoneE164?.includes(digits) || getSearchText(contact).includes(normalizedQuery),
     );
