@@ -17,6 +17,7 @@ const DATE_PATTERNS = {
   longWithWeekday: 'EEEE d MMMM',
   full: 'EEEE d MMMM yyyy',
   dayAndMonth: 'd MMMM',
+  shortDayAndMonth: 'd MMM',
   weekday: 'EEE',
   month: 'MMM',
   monthYear: 'MMMM yyyy',
