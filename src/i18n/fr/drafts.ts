@@ -1,3 +1,34 @@
 import type { drafts as english } from '../en/drafts';
 
-export const drafts: typeof english = {};
+export const drafts: typeof english = {
+  title: 'Message pour {{name}}',
+  remaining_one: '{{count}} brouillon IA restant ce mois-ci',
+  remaining_other: '{{count}} brouillons IA restants ce mois-ci',
+  unlimited: 'Brouillons IA illimités',
+  purposes: {
+    check_in: 'Prendre des nouvelles',
+    thanks: 'Remercier',
+    introduction_thanks: 'Merci pour la mise en relation',
+    meeting: 'Se voir',
+    referral_request: 'Demander une recommandation',
+    birthday: 'Anniversaire',
+    seller_update: 'Point vendeur',
+    property_match: 'Proposer ce bien',
+  },
+  tones: { friendly: 'Amical (tu)', formal: 'Formel (vous)' },
+  message: 'Message',
+  placeholder: 'Vous pouvez toujours écrire votre message ici.',
+  loading: 'Rédaction de votre message',
+  anotherVersion: 'Autre version',
+  copy: 'Copier',
+  copied: 'Copié',
+  copyFailed: 'Le message n’a pas pu être copié.',
+  openWhatsApp: 'Ouvrir WhatsApp',
+  replaceTitle: 'Remplacer votre texte ?',
+  replaceMessage: 'Une nouvelle version prendra la place de ce que vous avez écrit.',
+  replace: 'Remplacer',
+  offline: 'Un nouveau brouillon nécessite une connexion.',
+  seePlans: 'Voir les offres',
+  missingPhone: 'WhatsApp a besoin d’un numéro. Vous pouvez copier le message.',
+  addPhone: 'Ajouter',
+};

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { openSheet } from '@/components/sheets/sheetStore';
+import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
+import { openPaywall } from '@/features/plans/paywallRoute';
+import { useStartOutreach } from '@/features/tasks/hooks/useStartOutreach';
+import { useSession } from '@/session/useSession';
+import { useToday } from '@/utils/clock';
+import { DraftSheet, type DraftSheetResult } from '../components/DraftSheet';
+import { RefusedDraftSheet } from '../components/RefusedDraftSheet';
+import { selectDraftTopics, type DraftTarget } from '../draftTopics';
+
+/** Returns `openDraft`, which opens the draft sheet, or the Paywall on the free plan. */
+export function useOpenDraft(): (target: DraftTarget) => Promise<void> {
+  const { engine } = useSession();
+  const { hasProAccess } = useEntitlements();
+  const today = useToday();
+  const startOutreach = useStartOutreach();
+
+  return useCallback(
+    async (target) => {
+      const { contact, task } = target;
+      if (!hasProAccess) return openPaywall('drafts');
+      if (contact.consentStatus === 'refused')
+        return openSheet((closeSheet) => <RefusedDraftSheet contact={contact} onClose={closeSheet} />);
+
+      const topics = selectDraftTopics(target, engine.getRecords(), today);
+      const result = await openSheet<DraftSheetResult>((closeSheet) => (
+        <DraftSheet contact={contact} topics={topics} onClose={closeSheet} />
+      ));
+      if (result?.action === 'send')
+        await startOutreach({ contact, channel: 'whatsapp', text: result.text, task });
+      if (result?.action === 'editContact') router.navigate(`/contacts/${contact.id}/edit`);
+      if (result?.action === 'openPaywall') openPaywall(result.reason);
+    },
+    [engine, hasProAccess, today, startOutreach],
+  );
+}
