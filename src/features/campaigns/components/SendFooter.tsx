@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { CheckCircle } from '@/components/CheckCircle';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useFormatters } from '@/i18n/formatters';
+import { useIsOnline } from '@/sync/hooks';
+import { SIZES } from '@/theme/tokens';
+import { useAllowance } from '../hooks/useAllowance';
+import type { Composer } from '../hooks/useComposer';
+
+interface SendFooterProps {
+  composer: Composer;
+  recipientCount: number;
+}
+
+/** The consent is in the footer so that a long message cannot push it out of view. */
+export function SendFooter({ composer, recipientCount }: SendFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isOnline = useIsOnline();
+  const { remainingCount } = useAllowance('emails');
+  const [isConsentConfirmed, setIsConsentConfirmed] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isOverCap = remainingCount !== null && recipientCount > remainingCount;
+
+  async function handleSendPress(): Promise<void> {
+    setIsSubmitted(true);
+    if (isConsentConfirmed) await composer.sendCampaign();
+  }
+
+  return (
+    <>
+      <Touchable
+        role="checkbox"
+        aria-checked={isConsentConfirmed}
+        label={t('campaigns.preview.consent')}
+        hitSlop={4}
+        onPress={() => setIsConsentConfirmed(!isConsentConfirmed)}
+      >
+        <Row gap={12} style={{ minHeight: SIZES.chip }}>
+          <CheckCircle isChecked={isConsentConfirmed} />
+          <Text flex={1}>{t('campaigns.preview.consent')}</Text>
+        </Row>
+      </Touchable>
+      {isSubmitted && !isConsentConfirmed && (
+        <Text role="alert" variant="caption" color="red">
+          {t('campaigns.preview.consentRequired')}
+        </Text>
+      )}
+      <Row gap={12} align="stretch">
+        <Button
+          label={t('common.edit')}
+          variant="secondary"
+          disabled={composer.isQueuing}
+          onPress={() => composer.setStep('message')}
+        />
+        <Button
+          flex={1}
+          icon="paper-plane"
+          label={t('campaigns.preview.send', {
+            count: recipientCount,
+            recipients: formatNumber(recipientCount),
+          })}
+          disabled={!isOnline || isOverCap || recipientCount === 0}
+          isBusy={composer.isQueuing}
+          onPress={handleSendPress}
+        />
+      </Row>
+    </>
+  );
+}
