@@ -1,1 +1,30 @@
-export const simulator = {};
+export const simulator = {
+  title: 'Simulator',
+  subtitle: 'What your target takes',
+  yearlyIntro: 'To earn {{amount}} in a year you need',
+  invalidIntro: 'Correct the figure below to see what you need',
+  unit: {
+    contacts_one: 'contact',
+    contacts_other: 'contacts',
+    mandates_one: 'mandate',
+    mandates_other: 'mandates',
+    sales_one: 'sale',
+    sales_other: 'sales',
+  },
+  yearlySummary: 'Each year: {{counts}}',
+  monthlyTitle: 'Each month',
+  monthlySummary: 'Each month: {{counts}}',
+  actualSummary: 'So far this month: {{counts}}',
+  actual: '{{value}} so far',
+  actualExplanation:
+    '“So far” is this month: the different prospects you were in touch with, and the mandates and sales you signed.',
+  fields: {
+    yearlyTarget: 'Yearly target',
+    avgCommission: 'Average commission',
+    contactToMandateRate: 'Contacts that become mandates',
+    mandateToSaleRate: 'Mandates that sell',
+  },
+  sliderLabel: 'Adjust: {{label}}',
+  save: 'Save as my target',
+  savedToast: 'Target saved.',
+};

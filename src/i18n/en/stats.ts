@@ -1,1 +1,58 @@
-export const stats = {};
+export const stats = {
+  title: 'Stats',
+  period: { fourWeeks: '4 weeks', twelveWeeks: '12 weeks', year: 'This year' },
+  since: 'Since {{date}}',
+  commission: {
+    title: 'Commission earned',
+    target: 'of {{amount}} to stay on target',
+    progressLabel: '{{percent}} of the target for this period',
+    expected: '{{amount}} more expected from upcoming sales',
+  },
+  touches_one: 'Touch',
+  touches_other: 'Touches',
+  mandates_one: 'Mandate',
+  mandates_other: 'Mandates',
+  sales_one: 'Sale',
+  sales_other: 'Sales',
+  weekly: {
+    title: 'Touches each week',
+    thisWeek: '{{value}} this week',
+    summary: '{{average}} a week on average. Your best was {{best}}, in the week of {{date}}.',
+  },
+  onCadence: {
+    title: 'Warmth by segment',
+    subtitle: 'People who heard from you within their rhythm, as of today',
+  },
+  funnel: {
+    title: 'Pipeline funnel',
+    subtitle: 'How far the properties of this period have come',
+    lost_one: '{{count}} lost',
+    lost_other: '{{count}} lost',
+  },
+  prospecting: {
+    title: 'Prospecting',
+    rate: '{{percent}} converted',
+    subtitle_one: '{{count}} private seller started or converted in this period',
+    subtitle_other: '{{count}} private sellers started or converted in this period',
+    status: { active: 'In progress', converted: 'Converted', closed: 'Closed' },
+  },
+  referrers: {
+    title: 'Your best introducers',
+    introduced_one: 'Introduced {{count}} person',
+    introduced_other: 'Introduced {{count}} people',
+    mandates_one: '{{count}} mandate',
+    mandates_other: '{{count}} mandates',
+  },
+  nextSteps: {
+    title: 'Get more from your stats',
+    contacts: { title: 'Add your contacts', caption: 'See which segments are warm and which are cooling.' },
+    touches: { title: 'Log a touch', caption: 'Follow how many conversations you have each week.' },
+    properties: { title: 'Add a property', caption: 'See your funnel, from prospect to sale.' },
+    leads: { title: 'Add a private seller', caption: 'Learn how often prospecting wins a mandate.' },
+    referrers: {
+      title: 'Note who introduced whom',
+      caption: 'Fill in “Introduced by” on a contact to see who brings you business.',
+    },
+  },
+  editTarget: 'Adjust my target',
+};
