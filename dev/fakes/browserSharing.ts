@@ -8,4 +8,11 @@ export const browserSharing: Sharing = {
   shareText: async (text) => {
     window.alert(`A phone opens the share sheet with:\n\n${text}`);
   },
+  shareJsonFile: async (fileName, json) => {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    link.download = fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
 };

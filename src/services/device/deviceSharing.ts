@@ -1,4 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../interfaces/sharing';
 
@@ -8,5 +10,15 @@ export const deviceSharing: Sharing = {
   },
   shareText: async (message) => {
     await Share.share({ message });
+  },
+  shareJsonFile: async (fileName, json) => {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    try {
+      file.write(json);
+      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    } finally {
+      if (file.exists) file.delete();
+    }
   },
 };
