@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js/max';
 import { compareStrings, normalizeText } from '@domain/text';
 
 export interface Country {
@@ -27,4 +28,9 @@ export function searchCountries(query: string, selectedCode: string): Country[] 
   return [{ code: selectedCode, name: getCountryName(selectedCode) }, ...otherCountries].filter(({ name }) =>
     normalizeText(name).includes(normalizedQuery),
   );
+}
+
+/** Such as `+33`. Returns null for a country without a numbering plan. */
+export function formatCallingCode(countryCode: string): string | null {
+  return isSupportedCountry(countryCode) ? `+${getCountryCallingCode(countryCode)}` : null;
 }

@@ -1,1 +1,17 @@
-export const more = {};
+export const more = {
+  editProfile: 'Edit profile',
+  pro: 'Pro',
+  stats: 'Stats',
+  statsCaption_one: '{{count}} touch this week',
+  statsCaption_other: '{{count}} touches this week',
+  simulator: 'Simulator',
+  simulatorCaption_one: '{{value}} contact a month',
+  simulatorCaption_other: '{{value}} contacts a month',
+  simulatorLocked: 'Plan your year',
+  campaigns: 'Campaigns',
+  campaignsCaption_one: '{{count}} email left',
+  campaignsCaption_other: '{{count}} emails left',
+  campaignsUnlimited: 'Unlimited emails',
+  campaignsLocked: 'Email a segment',
+  referrals: 'Invite agents',
+};

@@ -5,7 +5,7 @@ export const reminders = {
   off: 'Off',
   toggle: 'Remind me each day',
   time: 'Time',
-  timeTitle: 'Remind me at',
+  timeTitle: 'Remind me at {{time}}',
   hour: 'Hour',
   minutes: 'Minutes',
   optionLabel: '{{label}}: {{value}}',
@@ -32,5 +32,5 @@ export const reminders = {
   offerAccept: 'Remind me',
   offerDecline: 'No thanks',
   enabledToast: 'Daily reminder set for {{time}}.',
-  changeTime: 'Change',
+  change: 'Change',
 };

@@ -24,7 +24,7 @@ export const settings = {
   countrySearch: 'Search countries',
   crashReports: 'Crash reports',
   crashReportsCaption:
-    'Help us fix problems. Reports hold your account number, never your contacts. Google may process them outside Europe.',
+    'Crash reports help us fix problems. They hold your account number, never your contacts. Google may process them outside Europe.',
   privacy: 'Privacy policy',
   terms: 'Terms of use',
   version: 'Version',

@@ -7,7 +7,7 @@ export const reminders: typeof english = {
   off: 'Désactivé',
   toggle: 'Me prévenir chaque jour',
   time: 'Heure',
-  timeTitle: 'Me prévenir à',
+  timeTitle: 'Me prévenir à {{time}}',
   hour: 'Heure',
   minutes: 'Minutes',
   optionLabel: '{{label}} : {{value}}',
@@ -34,5 +34,5 @@ export const reminders: typeof english = {
   offerAccept: 'Me prévenir',
   offerDecline: 'Non merci',
   enabledToast: 'Rappel quotidien réglé sur {{time}}.',
-  changeTime: 'Modifier',
+  change: 'Modifier',
 };

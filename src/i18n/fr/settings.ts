@@ -26,7 +26,7 @@ export const settings: typeof english = {
   countrySearch: 'Rechercher un pays',
   crashReports: 'Rapports de plantage',
   crashReportsCaption:
-    'Pour nous aider à corriger les problèmes. Ils contiennent votre numéro de compte, jamais vos contacts. Google peut les traiter hors d’Europe.',
+    'Ces rapports nous aident à corriger les problèmes. Ils contiennent votre numéro de compte, jamais vos contacts. Google peut les traiter hors d’Europe.',
   privacy: 'Politique de confidentialité',
   terms: 'Conditions d’utilisation',
   version: 'Version',

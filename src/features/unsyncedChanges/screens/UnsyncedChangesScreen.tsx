@@ -54,6 +54,7 @@ function SyncButtons(): ReactNode {
 }
 
 function EntryList(): ReactNode {
+  const { engine } = useSession();
   const records = useRecords();
   const rejectedEntries = useSyncState((state) => state.rejectedEntries);
   const pendingEntries = useSyncState((state) => state.pendingEntries);
@@ -61,8 +62,9 @@ function EntryList(): ReactNode {
   const entries = useMemo(() => [...rejectedEntries, ...pendingEntries], [rejectedEntries, pendingEntries]);
   const findRecordName = useMemo(() => {
     const mutations = entries.flatMap((entry) => entry.mutations);
-    return createRecordNameFinder([records], mutations);
-  }, [records, entries]);
+    // Only the synced records still hold one whose deletion is pending.
+    return createRecordNameFinder([records, engine.getSyncedRecords() ?? records], mutations);
+  }, [engine, records, entries]);
 
   return (
     <FlashList
