@@ -23,7 +23,13 @@ function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-function Sheet({ id, content, isClosing, onClosed }: OpenSheet): ReactNode {
+function Sheet({
+  id,
+  content,
+  isClosing,
+  onClosed,
+  isTopmost,
+}: OpenSheet & { isTopmost: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + SPACING.cardGap;
@@ -57,7 +63,13 @@ function Sheet({ id, content, isClosing, onClosed }: OpenSheet): ReactNode {
   }, [isClosing, onClosed]);
 
   return (
-    <View role="dialog" aria-modal onAccessibilityEscape={dismissSheet} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal={isTopmost}
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={dismissSheet}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
         <Pressable
           role="button"
@@ -102,7 +114,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {sheets.map((sheet) => (
-        <Sheet key={sheet.id} {...sheet} />
+        <Sheet key={sheet.id} {...sheet} isTopmost={sheet === sheets.at(-1)} />
       ))}
     </View>
   );
