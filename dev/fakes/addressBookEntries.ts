@@ -9,9 +9,19 @@ const REPEAT_INTERVAL = 30;
 
 // The two lengths are coprime, so that every generated name is different.
 const FIRST_NAMES =
-  `Adèle Amine Anaïs Arthur Aurélien Benoît Camille Céline Clément Dounia Élodie Émile Fatou François
-  Gaëlle Hugo Inès Jean-Luc Joséphine Karim Léa Loïc Maëlys Marie-Claire Mehdi Nathalie Noé Océane Pierre Quentin Rémi
-  Salomé Sofia Thibault Valérie Yasmine Zoé`.split(/\s+/);
+  `Adèle Adrien Agathe Agnès Alain Albane Alexandre Amandine Amine Anaïs Antoine Apolline Armand Arthur
+  Audrey Aurélien Axel Baptiste Benjamin Benoît Bérénice Bernadette Bilal Blandine Brigitte Bruno Camille
+  Capucine Carole Catherine Cédric Céline Charles Christelle Clara Clément Colette Coralie Cyril Damien
+  Daniel Daphné David Delphine Denis Diane Didier Dominique Dounia Édouard Éléonore Élodie Elsa Émile Emma
+  Enzo Éric Estelle Étienne Eva Fabien Fanny Farid Fatou Félix Flavie Florence Franck François Gabriel
+  Gaëlle Gaspard Geneviève Gérard Gilles Grégoire Guillaume Hakim Héloïse Henri Hugo Ibrahim Inès Irène
+  Isabelle Jacques Jade Jean-Luc Jeanne Jérôme Joël Joséphine Jules Juliette Karim Karine Kenza Kévin
+  Laetitia Laure Laurent Léa Léon Lina Lionel Loïc Louise Luc Lucie Maëlys Malik Manon Margaux
+  Marie-Claire Martine Mathieu Maxime Mehdi Mélanie Michel Mireille Myriam Nadège Naïma Nathalie Nicolas
+  Nina Noé Noémie Océane Odile Olivier Omar Oscar Pascal Patricia Pauline Philippe Pierre Quentin Rachid
+  Raphaël Régine Rémi Romain Rose Sabine Sacha Salomé Samir Sandrine Sébastien Serge Simon Sofia Solène
+  Stéphane Suzanne Sylvie Tanguy Théo Thérèse Thibault Tristan Ulysse Valentin Valérie Véronique Victor
+  Vincent Violette William Xavier Yann Yasmine Youssef Yves Zoé`.split(/\s+/);
 const LAST_NAMES =
   `André Barbier Benali Blanchard Bonnet Chevalier Clerc D’Angelo Diallo Dubois Dumas Fabre Fernandez
   Fontaine Gauthier Guérin Haddad Jacquet Kowalski Lacroix Lambert Lefèvre Lemaître Marchand Ménard Mercier Müller
@@ -23,7 +33,7 @@ const IRREGULAR_ENTRIES: EntryFields[] = [
   { name: 'Alice Perrin', phoneNumbers: ['+33 6 39 98 10 42'], birthday: { month: 3, day: 14 } },
   { name: 'Bastien Leroy', phoneNumbers: ['04 65 71 55 18', '+33 6 39 98 55 18'] },
   { name: 'Béatrice Faure', phoneNumbers: ['0033639982064'], emails: ['Beatrice.Faure@example.org'] },
-  { name: 'Carlos Mendes', phoneNumbers: ['912 345'] },
+  { name: 'Carlos Mendes', phoneNumbers: ['06 39 98 12'] },
   { name: 'Chloé Martin', emails: ['chloe.martin@example.org'] },
   { name: 'Cabinet Dentaire', phoneNumbers: ['04.65.71.08.90'] },
   { name: 'ALICE PERRIN', phoneNumbers: ['+33639981042'], emails: ['alice.perrin@example.org'] },

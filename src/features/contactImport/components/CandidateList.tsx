@@ -17,6 +17,10 @@ import type { ImportCandidate } from '../importCandidates';
 import { countBySegment } from '../importPlan';
 import { CandidateRow } from './CandidateRow';
 
+const DEFAULT_SEGMENT: Segment = 'wider';
+/** With the default segment first, the bar opens unscrolled and shows Close circle and Clients. */
+const ORDERED_SEGMENTS = [DEFAULT_SEGMENT, ...SEGMENTS.filter((segment) => segment !== DEFAULT_SEGMENT)];
+
 interface SelectionProps {
   candidates: readonly ImportCandidate[];
   selection: ImportSelection;
@@ -52,7 +56,7 @@ export function CandidateList({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ImportCandidate>>(null);
   const [query, setQuery] = useState('');
-  const [activeSegment, setActiveSegment] = useState<Segment>('wider');
+  const [activeSegment, setActiveSegment] = useState(DEFAULT_SEGMENT);
   const visibleCandidates = useMemo(() => searchContacts(candidates, query), [candidates, query]);
   const segmentCounts = countBySegment(selection.items);
 
@@ -78,7 +82,7 @@ export function CandidateList({
           <SelectAllLink candidates={visibleCandidates} selection={selection} segment={activeSegment} />
         </Row>
         <ChipBar
-          options={SEGMENTS.map((segment) => ({
+          options={ORDERED_SEGMENTS.map((segment) => ({
             value: segment,
             label: t(`terms.segmentGroup.${segment}`),
             count: segmentCounts[segment],

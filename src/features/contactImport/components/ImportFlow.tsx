@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
@@ -58,6 +59,7 @@ export function ImportFlow({ candidates, isAccessLimited, onExtendAccess }: Impo
   const { t } = useTranslation();
   const selection = useImportSelection(candidates);
   const { state, importContacts } = useContactImport();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const selectedCount = selection.items.length;
   useDiscardGuard(state.status === 'selecting' && selectedCount > 0);
 
@@ -76,7 +78,8 @@ export function ImportFlow({ candidates, isAccessLimited, onExtendAccess }: Impo
       action={{ label: t('contactImport.limited.extend'), onPress: onExtendAccess }}
     />
   );
-  const footer = (
+  // Above the keyboard, the footer would cover the search results on a small phone.
+  const footer = !isKeyboardVisible && (
     <>
       <FooterHint candidates={candidates} selection={selection} />
       <Button

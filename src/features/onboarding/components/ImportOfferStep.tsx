@@ -27,10 +27,10 @@ export function ImportOfferStep({ onImport, onSkip, onBack }: ImportOfferStepPro
       subtitle={t('onboarding.importOffer.subtitle')}
       onBack={onBack}
       footer={
-        <Column gap={4}>
+        <>
           <Button icon="download-outline" label={t('onboarding.importOffer.accept')} onPress={onImport} />
           <Button variant="text" label={t('onboarding.importOffer.skip')} onPress={onSkip} />
-        </Column>
+        </>
       }
     >
       <Column justify="center" style={styles.illustration}>

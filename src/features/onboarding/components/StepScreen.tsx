@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -36,6 +36,16 @@ function useHardwareBack(onBack: (() => void) | undefined): void {
   );
 }
 
+/** False while the step fades in, when a press is the second tap of a double tap on the previous step. */
+function useHasEntered(): boolean {
+  const [hasEntered, setHasEntered] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasEntered(true), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasEntered;
+}
+
 export function StepScreen({
   stepNumber,
   title,
@@ -46,6 +56,7 @@ export function StepScreen({
 }: StepScreenProps): ReactNode {
   const { t } = useTranslation();
   const progressLabel = t('onboarding.progress', { stepNumber, stepCount: STEP_NUMBERS.length });
+  const hasEntered = useHasEntered();
   useHardwareBack(onBack);
 
   const header = (
@@ -64,7 +75,14 @@ export function StepScreen({
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen
+      header={header}
+      footer={
+        <Column gap={4} style={!hasEntered && styles.inert}>
+          {footer}
+        </Column>
+      }
+    >
       <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={styles.content}>
         <Column gap={10} style={styles.introduction}>
           <Text role="heading" variant="display">
@@ -80,6 +98,7 @@ export function StepScreen({
 
 const styles = StyleSheet.create({
   progress: { minHeight: SIZES.touchTarget, paddingHorizontal: 4 },
+  inert: { pointerEvents: 'none' },
   content: { flexGrow: 1, gap: SPACING.cardGap },
   introduction: { paddingHorizontal: 4, paddingTop: 12, paddingBottom: 8 },
 });
