@@ -48,7 +48,7 @@ function createFormatters(locale: Locale): Formatters {
   const t = i18n.getFixedT(locale);
   const dateLocale = locale === 'fr' ? fr : enGB;
   const numberFormat = new Intl.NumberFormat(dateLocale.code, { maximumFractionDigits: 1 });
-  const rateFormat = new Intl.NumberFormat(dateLocale.code, { maximumFractionDigits: 2 });
+  const twoDecimalFormat = new Intl.NumberFormat(dateLocale.code, { maximumFractionDigits: 2 });
 
   function formatMoney(amount: number): string {
     return t('units.euros', { value: numberFormat.format(Math.round(amount)) });
@@ -57,7 +57,7 @@ function createFormatters(locale: Locale): Formatters {
   function formatCompactMoney(amount: number): string {
     if (amount < 1_000) return formatMoney(amount);
     if (amount < 999_950) return t('units.thousandEuros', { value: numberFormat.format(amount / 1_000) });
-    return t('units.millionEuros', { value: numberFormat.format(amount / 1_000_000) });
+    return t('units.millionEuros', { value: twoDecimalFormat.format(amount / 1_000_000) });
   }
 
   function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
@@ -97,7 +97,7 @@ function createFormatters(locale: Locale): Formatters {
     formatCompactMoney,
     formatPercent: (share) => t('units.percent', { value: numberFormat.format(Math.round(share * 100)) }),
     formatRate: (basisPoints) =>
-      t('units.percent', { value: rateFormat.format((basisPoints * 100) / FULL_RATE) }),
+      t('units.percent', { value: twoDecimalFormat.format((basisPoints * 100) / FULL_RATE) }),
     formatDate,
     formatRelativeDate,
     formatDueDate,

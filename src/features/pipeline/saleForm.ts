@@ -20,11 +20,9 @@ export function createSaleSchema(isSellerRequired: boolean): z.ZodType<Sale, Sal
   return z.object({
     soldAt: z.iso.date(),
     commissionAmount: createAmountSchema(0),
-    newSeller: z
-      .custom<ContactSelection | null>()
-      .refine((seller) => seller !== null || !isSellerRequired, {
-        error: () => t('pipeline.sale.sellerRequired'),
-      }),
+    newSeller: z.custom<ContactSelection | null>().refine((seller) => seller !== null || !isSellerRequired, {
+      error: () => t('pipeline.sale.sellerRequired'),
+    }),
   });
 }
 

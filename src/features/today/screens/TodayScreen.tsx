@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/States';
 import { CoachCard } from '@/features/coach/components/CoachCard';
 import { TrialNotice } from '@/features/plans/components/TrialNotice';
 import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
+import { ReminderOffer } from '@/features/reminders/components/ReminderOffer';
 import { OfflineBanner, RejectedChangesBanner } from '@/features/sync/components/SyncBanners';
 import { useSyncRefreshControl } from '@/features/sync/hooks/useSyncRefreshControl';
 import { useRecords } from '@/sync/hooks';
@@ -39,6 +40,7 @@ export function TodayScreen(): ReactNode {
     countedGroups.reduce((sum, group) => sum + dueTasks[group].length, 0);
   const remainingCount = countTasks(groups);
   const hasContacts = records.contacts.size > 0;
+  const isDayFinished = hasContacts && remainingCount === 0;
 
   function toggleGroup(group: TaskGroup): void {
     setExpandedGroups({ ...expandedGroups, [group]: !expandedGroups[group] });
@@ -54,9 +56,10 @@ export function TodayScreen(): ReactNode {
           <AddFirstContactButtons />
         </EmptyState>
       )}
-      {remainingCount === 0 && hasContacts && <FinishedDayCard activity={activity} />}
+      {isDayFinished && <FinishedDayCard activity={activity} />}
       <CoachCard />
-      {remainingCount === 0 && hasContacts && <WeekAheadCard groups={groups} />}
+      {isDayFinished && <WeekAheadCard groups={groups} />}
+      {isDayFinished && <ReminderOffer />}
       <BacklogCard cadenceTasks={dueTasks.cadence} />
       {/* Adds one gap below the cards, and none when there is no card. */}
       <View />
