@@ -7,7 +7,7 @@ export const coach = {
   states: {
     offline: {
       title: 'Waiting for a connection',
-      message: 'Today’s ideas will load as soon as you are back online.',
+      message: 'Your ideas will load once you are online.',
     },
     error: { title: 'Today’s ideas did not load', message: 'Try again in a moment.' },
     locked: {
@@ -110,14 +110,14 @@ export const coach = {
   },
   setupContacts: {
     title: 'Bring in your network',
-    reason: 'Start with 20 people who know you',
+    reason: 'Friends, past clients and partners',
     advice:
-      'Friends, past clients and partners bring most sales. Keyfolk tells you when each of them is due a message.',
+      'Most sales start with people who already know you. Keyfolk tells you when each of them is due a message.',
     action: 'Import contacts',
   },
   setupProperty: {
     title: 'Track a property',
-    reason: 'Follow-ups then schedule themselves',
+    reason: 'Never miss a seller follow-up',
     advice: 'Add a valuation or a mandate that you are working on. Each next step will arrive on Today.',
     action: 'Add a property',
   },

@@ -117,9 +117,9 @@ export const coach: typeof english = {
   },
   setupContacts: {
     title: 'Rassemblez votre réseau',
-    reason: 'Commencez par 20 connaissances',
+    reason: 'Proches, clients et partenaires',
     advice:
-      'Proches, anciens clients et partenaires apportent la plupart des ventes. Keyfolk vous dit quand écrire à chacun.',
+      'La plupart des ventes viennent de gens qui vous connaissent déjà. Keyfolk vous dit quand écrire à chacun.',
     action: 'Importer des contacts',
   },
   setupProperty: {

@@ -44,7 +44,7 @@ export const checkIns: TemplateCatalog['checkIns'] = {
     ],
     formal: [
       'How are you? I would be very glad to hear your news when you have a moment.',
-      'You have been in my thoughts. How is everything with you?',
+      'How is life treating you? I always enjoy hearing from you.',
       'Would you have time for a call this week? It would be a pleasure to catch up.',
     ],
   },

@@ -72,7 +72,7 @@ export const emails: TemplateCatalog['emails'] = {
         ],
       },
       {
-        subject: 'Un merci qui n’a que trop attendu',
+        subject: 'Un grand merci',
         paragraphs: [
           'À courir d’un rendez-vous à l’autre, on en oublie l’essentiel. Alors merci : c’est une vraie chance que nos chemins se soient croisés.',
           '{segmentOffer}',
@@ -172,7 +172,7 @@ export const emails: TemplateCatalog['emails'] = {
         subject: 'Une estimation pour tes proches',
         paragraphs: [
           'Dans ta famille, au travail ou dans ton voisinage, quelqu’un se demande ce que vaut son logement ?',
-          'Donne-lui mes coordonnées : je lui donnerai volontiers un avis sincère, sans engagement.',
+          'Passe-lui mes coordonnées : je lui donnerai volontiers un avis sincère, sans engagement.',
         ],
       },
     ],

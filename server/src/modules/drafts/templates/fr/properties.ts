@@ -58,7 +58,7 @@ export const sellerUpdates: TemplateCatalog['sellerUpdates'] = {
     formal: [
       'la vente de {ownProperty} entre dans sa dernière étape. Avez-vous des questions avant la signature de l’acte ?',
       'je vous propose de passer en revue les dernières démarches avant la vente définitive de {ownProperty}. Quel moment vous conviendrait ?',
-      'je reste à vos côtés jusqu’à la signature de l’acte de vente de {ownProperty}. N’hésitez pas à m’appeler si un document ou un délai vous interroge.',
+      'je reste à vos côtés jusqu’à la signature de l’acte de vente de {ownProperty}. N’hésitez pas à m’appeler pour toute question sur un document ou un délai.',
     ],
   },
 };

@@ -3,7 +3,7 @@ import type { TemplateCatalog } from '../types.ts';
 export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
   'postsale.satisfaction': {
     friendly: [
-      'comment ça va, maintenant que la vente de {ownProperty} est derrière toi ? Ton avis sincère sur son déroulement m’intéresse.',
+      'comment ça va, maintenant que la vente de {ownProperty} est derrière toi ? Dis-moi franchement ce que tu en as pensé.',
       'tu as pu souffler depuis la signature ? S’il reste un détail à régler, dis-le-moi et on s’en occupe.',
       'merci encore de m’avoir confié {ownProperty}. Y a-t-il quelque chose que j’aurais pu mieux faire ? Tu peux tout me dire !',
     ],
