@@ -1,6 +1,7 @@
 import { configureAddressBook } from './support/addressBook';
 import { signInAgent } from './support/agents';
 import { expect, test } from './support/fixtures';
+import { selectTestLogin } from './support/testLogins';
 
 /** The people in the fake address book, after merging its repeats. */
 const PERSON_COUNT = 776;
@@ -9,7 +10,7 @@ const PERSON_COUNT = 776;
 async function signInAsNewAgent(device) {
   await device.tapControl('Sign in or create an account');
   const request = device.page.waitForRequest('**/auth/session');
-  await device.tapControl('New agent');
+  await selectTestLogin(device, 'New agent');
   return (await request).postDataJSON().idToken.replace('dev:', '');
 }
 
@@ -62,7 +63,7 @@ test('a new agent signs in, imports, logs a WhatsApp touch and finds it on a sec
 
   await secondDevice.page.goto('/');
   await secondDevice.tapControl('Sign in or create an account');
-  await secondDevice.tapControl(`Maëlle Garnier, ${subject}`);
+  await selectTestLogin(secondDevice, `Maëlle Garnier, ${subject}`);
   await expect(secondDevice.getText('1 of 1 done')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { test } from '../support/screenshotFixtures';
+import { selectTestLogin } from '../support/testLogins';
 
 test('sign-in and the legal pages', async ({ device, captureScreen, t }) => {
   await device.page.goto('/');
@@ -15,7 +16,7 @@ test('sign-in and the legal pages', async ({ device, captureScreen, t }) => {
 
   const pendingRoute = new Promise((resolve) => device.page.route('**/auth/session', resolve));
   await device.tapControl(t('auth.signIn'));
-  await device.tapControl('New agent');
+  await selectTestLogin(device, 'New agent');
   const route = await pendingRoute;
   await captureScreen('sign-in-busy', device.getControl(t('auth.signIn')));
   await route.abort();
@@ -31,7 +32,7 @@ test('sign-in after the session has ended', async ({ agent, device, captureScree
     route.fulfill({ status: 403, json: { code: 'account_deleted' } }),
   );
   await device.tapControl(t('auth.signIn'));
-  await device.tapControl('New agent');
+  await selectTestLogin(device, 'New agent');
   await captureScreen('sign-in-deleted', device.getText(t('auth.accountDeleted')));
 });
 
@@ -39,11 +40,11 @@ test('an invitation and the onboarding', async ({ agent: inviter, device, captur
   await device.page.goto('/invite/K7QM4XPB');
   await captureScreen('sign-in-referral', device.getField(t('auth.referralCode')));
   await device.tapControl(t('auth.signIn'));
-  await device.tapControl('New agent');
+  await selectTestLogin(device, 'New agent');
   await captureScreen('sign-in-unknown-code', device.getText(t('errors.unknown_referral_code')));
   await device.getField(t('auth.referralCode')).fill(inviter.profile.referralCode);
   await device.tapControl(t('auth.signIn'));
-  await device.tapControl('New agent');
+  await selectTestLogin(device, 'New agent');
 
   await device.getField(t('onboarding.name.label')).fill('Camille Aubert');
   await captureScreen('onboarding-name', device.getText(t('onboarding.name.title')));

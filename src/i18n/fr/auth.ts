@@ -16,7 +16,7 @@ export const auth: typeof english = {
   referralCode: 'Code de parrainage',
   referralHint: 'Nouveau compte : {{referredDays}} jours de Pro au lieu de {{usualDays}}.',
   privacyNotice:
-    'Vos données restent privées, hébergées en Europe selon le RGPD. Exportez-les ou supprimez-les à tout moment.',
+    'Vos données restent privées, hébergées en Europe (RGPD). Export et suppression à tout moment.',
   offline: 'Une connexion à Internet est nécessaire pour continuer.',
   cancelled: 'Connexion annulée. Réessayez quand vous voulez.',
   accountDeleted:
