@@ -3,6 +3,8 @@ import { FULL_RATE } from '@domain/limits';
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 /** Groups of three digits with one separator, then optional decimals after the other separator. */
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*((?!\1)[.,]\d{0,2})?$/;
+/** A space between digits that does not precede a group of three, as in `310 00`. */
+const MISPLACED_SPACE_PATTERN = /\d\s+(\d{1,2}|\d{4,})(?!\d)/;
 const MULTIPLIER_BY_SUFFIX: Record<string, number> = { k: 1_000, m: 1_000_000 };
 
 function cleanNumberInput(input: string): string {
@@ -18,6 +20,7 @@ function parseDecimal(text: string): number | null {
 
 /** Returns whole euros for forms such as `310 000`, `310.000`, `310,000`, `310 000,00 €`, `310k` and `1,2M`, or null. */
 export function parseAmount(input: string): number | null {
+  if (MISPLACED_SPACE_PATTERN.test(input)) return null;
   const text = cleanNumberInput(input)
     .replace(/^(€|eur)|(€|eur|euros?)$/g, '')
     .replace(/[.,]-$/, '');

@@ -1,0 +1,31 @@
+import {
+  createLeadMutation,
+  createPropertyMutation,
+  createSaleMutation,
+} from '../../server/test/support/mutationFactories';
+
+/** Sends the mutation without its fixed test date, and returns the id of its record. */
+async function pushMutation(agent, { type, input }) {
+  await agent.pushMutations([{ type, input }]);
+  return input.id;
+}
+
+/** Creates a property that defaults to Rue Duguesclin, at the agreement stage and without a seller. */
+export function createProperty(agent, fields) {
+  return pushMutation(agent, createPropertyMutation(fields));
+}
+
+export function markPropertySold(agent, id, soldAt) {
+  return pushMutation(agent, createSaleMutation({ id, soldAt }));
+}
+
+/** Creates a lead and its contact, who defaults to Bernard Faure. */
+export async function createLead(agent, fields, contactFields) {
+  const contactId = await agent.createContact({
+    name: 'Bernard Faure',
+    segment: 'prospect',
+    remindersPaused: true,
+    ...contactFields,
+  });
+  return pushMutation(agent, createLeadMutation({ contactId, ...fields }));
+}
