@@ -48,7 +48,7 @@ test('a lead becomes a mandate, an offer, an agreement, a sale and a day-7 task 
 }) => {
   await device.launchApp(agent, '/leads/new');
   await device.getField('Name').fill('Bernard Faure');
-  await device.getField('Phone').fill('06 39 98 12 34');
+  await device.getField('Phone').fill('+33 6 39 98 12 34');
   await device.getField('Listing address').fill('88 rue Garibaldi, Lyon');
   await device.getField('Listed price').fill('349k');
   await device.tapControl('Save lead');

@@ -8,7 +8,7 @@ test('acceptance check 5: a new lead has seven tasks, the last due at day 90', a
 
   await device.tapControl('Add a lead');
   await device.getField('Name').fill('Bernard Faure');
-  await device.getField('Phone').fill('06 39 98 12 34');
+  await device.getField('Phone').fill('+33 6 39 98 12 34');
   await device.getField('Listing address').fill('88 rue Garibaldi, Lyon');
   await device.getField('Listed price').fill('349 000');
   await device.tapControl('Save lead');

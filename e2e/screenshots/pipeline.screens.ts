@@ -77,6 +77,7 @@ test('a lost property without a seller', async ({ device, agent, captureScreen, 
   await captureScreen('property-lost', device.getText(t('pipeline.addSeller')));
   await device.tapControl(t('pipeline.move.action'));
   await selectStage(device, t('terms.stage.sold'));
+  await captureScreen('property-mark-sold-without-seller', device.getControl(t('pipeline.sale.confirm')));
   await device.tapControl(t('pipeline.sale.confirm'));
   await captureScreen('property-mark-sold-errors', device.getText(t('pipeline.sale.sellerRequired')));
 });

@@ -41,7 +41,7 @@ test('empty Prospecting and the lead form', async ({ device, agent, captureScree
   await device.tapControl(t('prospecting.add'));
   await captureScreen('lead-form', device.getText(t('prospecting.form.newTitle')));
   await device.getField(t('contacts.name')).fill('Marc Delorme');
-  await device.getField(t('contacts.phone')).fill('06 39 98 41 27');
+  await device.getField(t('contacts.phone')).fill('+33 6 39 98 41 27');
   await device.tapControl(t('prospecting.consent.status.granted'), 'radio');
   await device.tapControl(t('prospecting.form.save'));
   await captureScreen('lead-form-errors', device.getText(t('validation.required')));
@@ -61,4 +61,6 @@ test('a lead with long names and missed steps', async ({ device, agent, captureS
   await captureScreen('prospecting-long', device.getText('Marie-Bénédicte'));
   await device.tapControl(/^Marie-Bénédicte/);
   await captureScreen('lead-long', device.getText(t('prospecting.sequenceTitle')));
+  await device.tapControl(t('prospecting.consent.recordShort'));
+  await captureScreen('lead-consent', device.getText(t('prospecting.consent.label')));
 });

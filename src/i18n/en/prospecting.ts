@@ -38,6 +38,7 @@ export const prospecting = {
     status: { unknown: 'Not asked yet', granted: 'Agreed', refused: 'Refused' },
     date: 'Agreed on',
     record: 'Record consent',
+    recordShort: 'Record',
     unknown: 'No agreement recorded',
     granted: 'Agreed to be contacted on {{date}}',
     refused: 'Refused contact on {{date}}',
@@ -67,7 +68,7 @@ export const prospecting = {
   },
   closure: {
     action: 'Close lead',
-    subtitle: 'The remaining steps will be skipped. What happened?',
+    subtitle: 'Choose a reason. The sequence will stop.',
     reasons: {
       not_interested: 'Not interested',
       sold_privately: 'Sold privately',

@@ -44,7 +44,7 @@ export const pipeline: typeof english = {
   sellerIntroducedBy: 'Vendeur · de la part de {{name}}',
   noSeller: 'Vendeur à renseigner',
   addSeller: 'Ajouter le vendeur',
-  addSellerCaption: 'Pour lui écrire d’ici et depuis Ma journée',
+  addSellerCaption: 'Pour lui écrire en un geste',
   aiDraft: 'Brouillon IA',
   aiDraftLabel: 'Brouillon IA : {{name}}',
   history: 'Historique',
@@ -117,7 +117,7 @@ export const pipeline: typeof english = {
   contactSectionTitle: 'Projets de vente',
   sequence: {
     progress: 'Fait : {{doneCount}} sur {{stepCount}}',
-    skip: 'Ignorer l’étape',
+    skip: 'Ignorer',
     skipped: 'Ignorée',
     skippedToast: 'Étape ignorée.',
   },

@@ -44,6 +44,7 @@ export const prospecting: typeof english = {
     status: { unknown: 'Pas demandé', granted: 'Accord', refused: 'Refus' },
     date: 'Accord donné le',
     record: 'Noter son accord',
+    recordShort: 'Noter',
     unknown: 'Aucun accord noté',
     granted: 'Accord de contact le {{date}}',
     refused: 'Refus de contact le {{date}}',
@@ -73,7 +74,7 @@ export const prospecting: typeof english = {
   },
   closure: {
     action: 'Classer',
-    subtitle: 'Les étapes restantes seront ignorées. Que s’est-il passé ?',
+    subtitle: 'Choisissez un motif. Le suivi s’arrêtera.',
     reasons: {
       not_interested: 'Pas d’intérêt',
       sold_privately: 'Vendu entre particuliers',

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { createTestRecords } from '../../support/factories';
 import { advanceTime, fillField, pressControl, renderApp } from '../../support/renderApp';
 import {
   CONTACT_ID,

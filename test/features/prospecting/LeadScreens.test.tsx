@@ -8,7 +8,7 @@ const CONSENT_NOTICE = 'Sales calls and messages need prior agreement. A letter 
 
 async function fillLeadForm() {
   await fillField('Name', 'Marc Delorme');
-  await fillField('Phone', '06 39 98 41 27');
+  await fillField('Phone', '+33 6 39 98 41 27');
   await fillField('Listing address', '88 rue Garibaldi, Lyon');
   await fillField('Listed price', '349k');
 }
@@ -65,7 +65,7 @@ it('does not show the French consent rule in another country', async () => {
 it('records an agreement with its date', async () => {
   await renderApp({ path: LEAD_PATH, records: createLeadRecords() });
 
-  await pressControl('Record consent');
+  await pressControl('Record');
   await pressControl('Agreed', 'radio');
 
   expect(screen.getByText('Agreed to be contacted on 8 Jan')).toBeOnTheScreen();
@@ -74,7 +74,7 @@ it('records an agreement with its date', async () => {
 it('closes the lead when a refusal is recorded', async () => {
   const app = await renderApp({ path: LEAD_PATH, records: createLeadRecords() });
 
-  await pressControl('Record consent');
+  await pressControl('Record');
   await pressControl(/^Refused/, 'radio');
 
   expect(app.getRecords('leads')).toMatchObject([{ closeReason: 'do_not_contact' }]);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -31,6 +31,7 @@ export function ColumnPager<Value extends string>({
   const selectedIndex = options.findIndex((option) => option.value === value);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrolledIndex = useRef(selectedIndex);
+  const [initialOffset] = useState({ x: selectedIndex * width, y: 0 });
 
   useEffect(() => {
     // A swipe changes the value halfway, and must not be interrupted.
@@ -57,6 +58,7 @@ export function ColumnPager<Value extends string>({
         ref={scrollViewRef}
         horizontal
         pagingEnabled
+        contentOffset={initialOffset}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={handleScroll}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Card, Divider } from '@/components/Card';
+import { Divider, ListCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -60,47 +60,49 @@ export function PropertyCard({ property, hasStageBadge }: PropertyCardProps): Re
   const openProperty = (): void => router.navigate(`/properties/${property.id}`);
 
   return (
-    <Card gap={0} style={styles.card}>
-      <Touchable
-        label={[property.title, description, price, stageLabel].join(', ')}
-        onPress={openProperty}
-        style={styles.summary}
-      >
-        <IconTile icon={PROPERTY_TYPE_ICONS[property.type]} tone={STAGE_TONES[property.stage]} size={48} />
-        <Column flex={1} gap={2}>
-          <Row gap={8} align="baseline">
-            <Text variant="bodyStrong" flex={1} numberOfLines={2}>
-              {property.title}
-            </Text>
-            <Text variant="heading">{price}</Text>
-          </Row>
-          <Row gap={8}>
-            <Text variant="caption" color="secondary" flex={1} numberOfLines={2}>
-              {description}
-            </Text>
-            {hasStageBadge && <Badge label={stageLabel} tone={STAGE_TONES[property.stage]} />}
-          </Row>
-        </Column>
-      </Touchable>
-      <Divider />
-      <Row gap={12}>
-        <SellerStatus property={property} onPress={openProperty} />
-        {hasProAccess && (
-          <Button
-            size="small"
-            variant="soft"
-            label={t('pipeline.move.action')}
-            accessibilityLabel={t('pipeline.move.actionLabel', { title: property.title })}
-            onPress={() => openStageMenu(property)}
-          />
-        )}
-      </Row>
-    </Card>
+    <ListCard>
+      <Column style={styles.content}>
+        <Touchable
+          label={[property.title, description, price, stageLabel].join(', ')}
+          onPress={openProperty}
+          style={styles.summary}
+        >
+          <IconTile icon={PROPERTY_TYPE_ICONS[property.type]} tone={STAGE_TONES[property.stage]} size={48} />
+          <Column flex={1} gap={2}>
+            <Row gap={8} align="baseline">
+              <Text variant="bodyStrong" flex={1} numberOfLines={2}>
+                {property.title}
+              </Text>
+              <Text variant="heading">{price}</Text>
+            </Row>
+            <Row gap={8}>
+              <Text variant="caption" color="secondary" flex={1} numberOfLines={2}>
+                {description}
+              </Text>
+              {hasStageBadge && <Badge label={stageLabel} tone={STAGE_TONES[property.stage]} />}
+            </Row>
+          </Column>
+        </Touchable>
+        <Divider />
+        <Row gap={12}>
+          <SellerStatus property={property} onPress={openProperty} />
+          {hasProAccess && (
+            <Button
+              size="small"
+              variant="soft"
+              label={t('pipeline.move.action')}
+              accessibilityLabel={t('pipeline.move.actionLabel', { title: property.title })}
+              onPress={() => openStageMenu(property)}
+            />
+          )}
+        </Row>
+      </Column>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0, paddingHorizontal: SPACING.rowPadding },
+  content: { paddingHorizontal: SPACING.rowPadding },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACING.rowPadding },
   status: { flex: 1, paddingVertical: 12 },
 });

@@ -22,7 +22,7 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
   const { formatMoney, formatDueDate } = useFormatters();
   const today = useToday();
   const { contact, currentStep } = lead;
-  const listing = `${lead.listingText} · ${formatMoney(lead.listedPrice)}`;
+  const price = formatMoney(lead.listedPrice);
   const progressText = describeLeadProgress(lead);
   const statusText = currentStep ? getStepText(currentStep.title, 'title') : describeLeadOutcome(lead);
   const dueText = currentStep && formatDueDate(currentStep.dueAt, today);
@@ -35,7 +35,9 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
 
   return (
     <Touchable
-      label={[contact.name, listing, progressText, statusText, dueText].filter(Boolean).join(', ')}
+      label={[contact.name, lead.listingText, price, progressText, statusText, dueText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.navigate(`/leads/${lead.id}`)}
     >
       <Card gap={10} style={styles.card}>
@@ -48,9 +50,12 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
               </Text>
               <LeadBadge lead={lead} />
             </Row>
-            <Text variant="caption" color="secondary" numberOfLines={2}>
-              {listing}
-            </Text>
+            <Row>
+              <Text variant="caption" color="secondary" numberOfLines={1} style={styles.listing}>
+                {lead.listingText}
+              </Text>
+              <Text variant="caption" color="secondary">{` · ${price}`}</Text>
+            </Row>
           </Column>
         </Row>
         <View aria-hidden>
@@ -69,4 +74,4 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACING.rowPadding } });
+const styles = StyleSheet.create({ card: { padding: SPACING.rowPadding }, listing: { flexShrink: 1 } });

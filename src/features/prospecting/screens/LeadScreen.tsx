@@ -58,7 +58,7 @@ export function LeadScreen(): ReactNode {
       {lead.currentStep && lead.contact.consentStatus === 'unknown' && (
         <ConsentNotice
           action={{
-            label: t('prospecting.consent.record'),
+            label: t('prospecting.consent.recordShort'),
             onPress: requirePro(() => openConsentMenu(lead)),
           }}
         />
