@@ -1,6 +1,6 @@
 import { getDateFromToday } from './support/agents';
 import { expect, test } from './support/fixtures';
-import { createProperty, markPropertySold } from './support/sellers';
+import { createProperty, getTaskDueDates, markPropertySold } from './support/sellers';
 
 const LONG_PRO_PLAN = { proUntil: '2100-01-01T00:00:00.000Z' };
 
@@ -37,7 +37,7 @@ for (const year of [2027, 2028]) {
 
     await expect(device.getText(`1 Mar ${year + 1}`).first()).toBeVisible();
     await expect
-      .poll(async () => (await agent.getRecords('tasks')).map(({ dueAt }) => dueAt).sort())
+      .poll(() => getTaskDueDates(agent, 'postsale'))
       .toEqual([`${year}-03-08`, `${year}-03-15`, `${year + 1}-03-01`]);
   });
 }
@@ -97,7 +97,7 @@ test('two offline devices that both mark a property sold end with three tasks', 
   await secondDevice.setOffline(false);
   await expect.poll(() => agent.getRecords('properties')).toMatchObject([{ commissionAmount: 6_000 }]);
 
-  expect(await agent.getRecords('tasks')).toHaveLength(3);
+  expect(await getTaskDueDates(agent, 'postsale')).toHaveLength(3);
   await expect(secondDevice.getText('0 of 3 done')).toBeVisible();
 });
 
@@ -114,7 +114,7 @@ test('deleting a seller stops the post-sale sequence and keeps the property', as
 
   await expect(device.getText('Add the seller')).toBeVisible();
   await expect.poll(() => agent.getRecords('sequences')).toMatchObject([{ status: 'stopped' }]);
-  expect(await agent.getRecords('tasks')).toEqual([]);
+  expect(await getTaskDueDates(agent, 'postsale')).toEqual([]);
 });
 
 test('a property is saved with a seller created in its form', async ({ agent, device }) => {

@@ -1,6 +1,6 @@
 import { getDateFromToday } from './support/agents';
 import { expect, test } from './support/fixtures';
-import { createLead } from './support/sellers';
+import { createLead, getTaskDueDates } from './support/sellers';
 
 test('acceptance check 5: a new lead has seven tasks, the last due at day 90', async ({ agent, device }) => {
   await device.launchApp(agent, '/pipeline');
@@ -16,7 +16,7 @@ test('acceptance check 5: a new lead has seven tasks, the last due at day 90', a
 
   await expect(device.getText('Day 0 of 90')).toBeVisible();
   await expect
-    .poll(async () => (await agent.getRecords('tasks')).map(({ dueAt }) => dueAt).sort())
+    .poll(() => getTaskDueDates(agent, 'prospecting'))
     .toEqual([0, 2, 7, 14, 30, 60, 90].map(getDateFromToday));
 });
 

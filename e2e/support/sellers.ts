@@ -29,3 +29,12 @@ export async function createLead(agent, fields, contactFields) {
   });
   return pushMutation(agent, createLeadMutation({ contactId, ...fields }));
 }
+
+/** Returns the due dates that the server holds for the tasks of one kind, earliest first. */
+export async function getTaskDueDates(agent, kind) {
+  const tasks = await agent.getRecords('tasks');
+  return tasks
+    .filter((task) => task.kind === kind)
+    .map((task) => task.dueAt)
+    .sort();
+}
