@@ -41,7 +41,7 @@ export const pipeline: typeof english = {
   },
   askingPrice: 'Prix demandé',
   seller: 'Vendeur',
-  sellerIntroducedBy: 'Vendeur · de la part de {{name}}',
+  sellerIntroducedBy: 'Vendeur · via {{name}}',
   noSeller: 'Vendeur à renseigner',
   addSeller: 'Ajouter le vendeur',
   addSellerCaption: 'Pour lui écrire en un geste',

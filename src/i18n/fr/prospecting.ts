@@ -49,7 +49,7 @@ export const prospecting: typeof english = {
     granted: 'Accord de contact le {{date}}',
     refused: 'Refus de contact le {{date}}',
     refusedCaption: 'Classe aussi cette pige sans suite',
-    frenchNotice: 'Le démarchage par appel ou message exige un accord préalable. Pas le courrier.',
+    frenchNotice: 'Sauf par courrier postal, le démarchage exige un accord préalable.',
     savedToast: 'Réponse notée.',
   },
   form: {

@@ -22,7 +22,7 @@ function PropertyRow({ property }: { property: Property }): ReactNode {
   return (
     <ListRow
       title={property.title}
-      caption={`${t(`terms.propertyType.${property.type}`)} · ${formatMoney(property.price)}`}
+      caption={formatMoney(property.price)}
       leading={<IconTile icon={PROPERTY_TYPE_ICONS[property.type]} tone={tone} />}
       trailing={<Badge label={t(`terms.stage.${property.stage}`)} tone={tone} />}
       hasChevron
@@ -33,13 +33,12 @@ function PropertyRow({ property }: { property: Property }): ReactNode {
 
 function LeadRow({ leadId }: { leadId: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
   const lead = useLeadSummary(leadId);
   if (!lead) return null;
   return (
     <ListRow
       title={lead.listingText}
-      caption={`${t('pipeline.sections.prospecting')} · ${formatMoney(lead.listedPrice)}`}
+      caption={t('prospecting.sequenceTitle')}
       leading={<IconTile icon="flame" tone={lead.status === 'active' ? 'amber' : 'slate'} />}
       trailing={<LeadBadge lead={lead} />}
       hasChevron

@@ -32,7 +32,7 @@ export function StepActions({ step }: { step: Task }): ReactNode {
 
   return (
     <Column gap={16} style={styles.actions}>
-      <Row wrap gap={8}>
+      <Row wrap gap={6}>
         <Button
           size="small"
           variant={isDue ? 'primary' : 'soft'}

@@ -54,7 +54,7 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
               <Text variant="caption" color="secondary" numberOfLines={1} style={styles.listing}>
                 {lead.listingText}
               </Text>
-              <Text variant="caption" color="secondary">{` · ${price}`}</Text>
+              <Text variant="caption" color="secondary" style={styles.price}>{` · ${price}`}</Text>
             </Row>
           </Column>
         </Row>
@@ -74,4 +74,8 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACING.rowPadding }, listing: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  card: { padding: SPACING.rowPadding },
+  listing: { flexShrink: 1 },
+  price: { flexShrink: 0 },
+});
