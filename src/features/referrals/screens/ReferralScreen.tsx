@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Header } from '@/components/Header';
@@ -10,10 +9,9 @@ import { Skeleton, SkeletonList } from '@/components/Skeleton';
 import { NoResults } from '@/components/States';
 import { OfflineBanner } from '@/features/sync/components/SyncBanners';
 import { getErrorMessage } from '@/features/sync/hooks/useErrorHandler';
-import { useSession } from '@/session/useSession';
+import { useSyncRefreshControl } from '@/features/sync/hooks/useSyncRefreshControl';
 import { useIsOnline } from '@/sync/hooks';
 import { RADII } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
 import type { Referral } from '../api/referralsApi';
 import { ReferralCodeCard } from '../components/ReferralCodeCard';
 import { ReferralList } from '../components/ReferralList';
@@ -53,26 +51,8 @@ function ReferralResults({ query }: { query: UseQueryResult<Referral[]> }): Reac
 
 export function ReferralScreen(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { engine } = useSession();
   const query = useReferrals();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshReferrals(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([query.refetch(), engine.runSync()]);
-    setIsRefreshing(false);
-  }
-
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refreshReferrals}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.card}
-    />
-  );
+  const refreshControl = useSyncRefreshControl(query.refetch);
   return (
     <Screen header={<Header title={t('referrals.title')} />} refreshControl={refreshControl}>
       <OfflineBanner />
