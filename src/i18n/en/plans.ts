@@ -150,7 +150,7 @@ export const plans = {
     nothingToRestore: 'The store has no active purchase to restore.',
     unavailable: 'Purchases are not available at the moment. Your plan stays as it is.',
     pendingTitle: 'Your purchase is saved.',
-    pendingMessage: 'Your plan starts as soon as Keyfolk can confirm it. There is no need to pay again.',
+    pendingMessage: 'We will confirm it as soon as we can. No need to pay again.',
     confirmed: 'Your purchase is confirmed.',
     successTitle: 'Welcome to {{plan}}',
     restoredTitle: 'Purchases restored',

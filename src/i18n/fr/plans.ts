@@ -163,7 +163,7 @@ export const plans: typeof english = {
     nothingToRestore: 'La boutique n’a aucun achat actif à restaurer.',
     unavailable: 'Les achats sont indisponibles pour le moment. Votre offre reste inchangée.',
     pendingTitle: 'Votre achat est enregistré.',
-    pendingMessage: 'Votre abonnement démarre dès que Keyfolk peut le confirmer. Inutile de payer à nouveau.',
+    pendingMessage: 'Nous le confirmerons dès que possible. Inutile de payer à nouveau.',
     confirmed: 'Votre achat est confirmé.',
     successTitle: 'Vous passez à {{plan}}',
     restoredTitle: 'Achats restaurés',

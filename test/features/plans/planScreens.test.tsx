@@ -35,7 +35,7 @@ describe('the Paywall', () => {
       profile: { trialEndsAt: '2027-01-20T09:00:00.000Z' },
     });
 
-    expect(screen.getByRole('radio', { name: /^Unlimited/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /^Unlimited,/ })).toBeChecked();
   });
 
   it('shows the monthly cap for a cap reason', async () => {
@@ -55,7 +55,7 @@ describe('the Paywall', () => {
   it('confirms the purchase of the selected plan and period', async () => {
     await renderAccount();
     await pressControl('Monthly', 'tab');
-    await pressControl(/^Unlimited/, 'radio');
+    await pressControl(/^Unlimited,/, 'radio');
 
     await pressControl('Continue with Unlimited');
 

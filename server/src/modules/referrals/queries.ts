@@ -19,7 +19,7 @@ export async function selectReferrals(client: pg.ClientBase, inviterId: string):
      FROM keyfolk.referrals referral
      LEFT JOIN keyfolk.profiles invitee ON invitee.id = referral.invitee_id AND invitee.deleted_at IS NULL
      WHERE referral.owner_id = $1
-     ORDER BY referral.created_at DESC, referral.id`,
+     ORDER BY coalesce(referral.converted_at, referral.created_at) DESC, referral.id`,
     [inviterId],
   );
   return rows;

@@ -21,7 +21,7 @@ export const referralsPaths: ApiPath[] = [
   {
     method: 'get',
     path: '/referrals',
-    summary: 'List the agents who signed up with the referral code, newest first',
+    summary: 'List the agents who signed up with the referral code, latest sign-up or conversion first',
     responses: { 200: describeJsonResponse('The referrals', referralListSchema) },
   },
 ];

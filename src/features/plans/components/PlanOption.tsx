@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckCircle } from '@/components/CheckCircle';
@@ -9,10 +8,10 @@ import { getAppLocale } from '@/i18n/formatters';
 import type { BillingPlan } from '@/services/interfaces/billing';
 import { RADII, SPACING } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
-import { PRO_AI_USE_LIMIT, PRO_EMAIL_LIMIT } from '@domain/entitlements';
 import type { BillingPeriod, PaidPlan } from '@domain/subscriptions';
 import { useEntitlements } from '../hooks/useEntitlements';
 import { calculateMonthlyEquivalent, formatPrice } from '../planCatalog';
+import { listPlanFeatures } from '../planFeatures';
 import { FeatureList } from './FeatureList';
 
 interface PlanOptionProps {
@@ -23,17 +22,6 @@ interface PlanOptionProps {
   onSelect: () => void;
 }
 
-function listFeatures(t: TFunction, plan: PaidPlan): string[] {
-  if (plan === 'unlimited')
-    return [t('plans.paywall.features.everythingInPro'), t('plans.paywall.features.noCaps')];
-  return [
-    t('plans.paywall.features.contacts'),
-    t('plans.paywall.features.pipeline'),
-    t('plans.paywall.features.tools'),
-    t('plans.paywall.features.caps', { aiUseLimit: PRO_AI_USE_LIMIT, emailLimit: PRO_EMAIL_LIMIT }),
-  ];
-}
-
 export function PlanOption({ plan, period, billingPlan, isSelected, onSelect }: PlanOptionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -42,7 +30,7 @@ export function PlanOption({ plan, period, billingPlan, isSelected, onSelect }: 
     formatPrice(amount, billingPlan.currencyCode, getAppLocale());
   const name = t(`plans.names.${plan}`);
   const priceText = t(`plans.paywall.prices.${period}`, { price: formatAmount(billingPlan.price) });
-  const features = listFeatures(t, plan);
+  const features = listPlanFeatures(plan);
   return (
     <Touchable
       role="radio"

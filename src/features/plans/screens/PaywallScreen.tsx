@@ -25,7 +25,8 @@ export function PaywallScreen(): ReactNode {
   const reason = parsePaywallReason(useLocalSearchParams().reason);
   const cappedUsageKind = CAPPED_USAGE_KINDS[reason];
   const hasPaidPlan = useEntitlements().plan !== 'free';
-  const isUpgradeFromPro = hasPaidPlan || cappedUsageKind !== undefined;
+  // Fixed when the screen opens, so that a purchase does not reorder the plans.
+  const [isUpgradeFromPro] = useState(hasPaidPlan || cappedUsageKind !== undefined);
   const suggestedPlan = isUpgradeFromPro ? 'unlimited' : 'pro';
   const [selection, setSelection] = useState<PlanSelection>({ plan: suggestedPlan, period: 'yearly' });
   const { data: catalog, isError, isPending, refetch } = usePlanCatalog();

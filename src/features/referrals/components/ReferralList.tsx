@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
-import { Card, ListCard } from '@/components/Card';
+import { ListCard } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { MetricTile } from '@/components/MetricTile';
@@ -47,9 +47,9 @@ export function ReferralList({ referrals }: { referrals: readonly Referral[] }):
   const { formatNumber } = useFormatters();
   if (referrals.length === 0) {
     return (
-      <Card>
+      <ListCard>
         <NoResults icon="people" title={t('referrals.emptyTitle')} message={t('referrals.emptyMessage')} />
-      </Card>
+      </ListCard>
     );
   }
   const conversionCount = countConversions(referrals);

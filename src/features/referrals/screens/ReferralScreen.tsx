@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { ListCard } from '@/components/Card';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonList } from '@/components/Skeleton';
@@ -23,22 +23,28 @@ function ReferralResults({ query }: { query: UseQueryResult<Referral[]> }): Reac
   if (query.data) return <ReferralList referrals={query.data} />;
   if (!isOnline) {
     return (
-      <Card>
+      <ListCard>
         <NoResults
           icon="cloud-offline"
           title={t('referrals.offlineTitle')}
           message={t('referrals.offlineMessage')}
         />
-      </Card>
+      </ListCard>
     );
   }
   if (query.isError) {
     return (
-      <Card>
+      <ListCard>
         <NoResults icon="alert-circle" title={t('common.errorTitle')} message={getErrorMessage(query.error)}>
-          <Button label={t('common.retry')} icon="refresh" variant="soft" onPress={() => query.refetch()} />
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            variant="soft"
+            size="small"
+            onPress={() => query.refetch()}
+          />
         </NoResults>
-      </Card>
+      </ListCard>
     );
   }
   return (
