@@ -13,8 +13,7 @@ async function addContact(device, name) {
   await device.tapControl('Add contact');
   await device.getField('Name').fill(name);
   await device.tapControl('Save contact');
-  await device.getControl('Log touch').waitFor();
-  await device.tapControl('Back');
+  await device.getControl('Add contact').waitFor();
 }
 
 async function purchasePro(device) {
@@ -63,7 +62,7 @@ test('acceptance check 7: a referral code gives a 30-day trial, and the first pu
 
   expect((Date.parse(invitee.profile.trialEndsAt) - Date.now()) / MS_PER_DAY).toBeCloseTo(30, 1);
 
-  await device.page.goto('/plan');
+  await device.tapControl('More', 'tab');
   await device.tapControl('See plans');
   await purchasePro(device);
 

@@ -62,7 +62,10 @@ for (const [tier, getAgent] of [
   ['unlimited', () => signInAgent('unlimited')],
 ]) {
   test(`the ${tier} plan`, async ({ device, captureScreen, t }) => {
-    await device.launchApp(await getAgent(), '/plan');
+    const planCard = device.getControl(new RegExp(t(`plans.tiers.${tier}`)));
+    await device.launchApp(await getAgent(), '/more');
+    await captureScreen(`plan-card-${tier}`, planCard);
+    await planCard.tap();
     await captureScreen(`plan-${tier}`, device.getText(t('plans.details.createdAt')));
   });
 }

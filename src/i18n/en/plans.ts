@@ -17,7 +17,7 @@ export const plans = {
     endsLater_other: 'Your Pro trial ends in {{count}} days.',
     message: 'You keep everything you have entered.',
   },
-  readOnly: { title: 'Read-only on the free plan.', message: 'Everything is kept. Go Pro to make changes.' },
+  readOnly: { title: 'Read-only on the free plan.', message: 'Go Pro to make changes.' },
   locked: {
     includedInPro: 'Included in Pro',
     pipeline: {

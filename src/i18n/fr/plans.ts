@@ -24,14 +24,14 @@ export const plans: typeof english = {
     endsLater_other: 'Votre essai Pro se termine dans {{count}} jours.',
     message: 'Vos données sont conservées.',
   },
-  readOnly: { title: 'Lecture seule.', message: 'Tout est conservé. Passez à Pro pour modifier.' },
+  readOnly: { title: 'Lecture seule.', message: 'Passez à Pro pour modifier.' },
   locked: {
     includedInPro: 'Inclus dans Pro',
     pipeline: {
       title: 'Suivez chaque vente',
-      message: 'Menez chaque bien du premier contact à la signature.',
+      message: 'Du premier contact à la signature.',
       first: 'Une relance prévue à chaque étape',
-      second: 'La valeur de vos mandats en un coup d’œil',
+      second: 'La valeur de vos mandats en cours',
       third: 'Un suivi après-vente qui vous fait recommander',
     },
     prospecting: {
@@ -167,7 +167,7 @@ export const plans: typeof english = {
     confirmed: 'Votre achat est confirmé.',
     successTitle: 'Vous passez à {{plan}}',
     restoredTitle: 'Achats restaurés',
-    successMessage: 'Votre abonnement {{plan}} est actif jusqu’au {{date}}.',
+    successMessage: '{{plan}} est actif jusqu’au {{date}}.',
   },
   usage: {
     title: 'Utilisation',

@@ -2,7 +2,7 @@ import type { referrals as english } from '../en/referrals';
 
 export const referrals: typeof english = {
   title: 'Parrainage',
-  invitationCaption: 'Un mois de Pro offert',
+  invitationCaption: 'Gagnez un mois',
   monthsEarned_one: '{{count}} mois gagné',
   monthsEarned_other: '{{count}} mois gagnés',
   offerTitle: 'Offrez {{referredTrialDays}} jours, gagnez un mois',
@@ -15,7 +15,7 @@ export const referrals: typeof english = {
     'J’utilise Keyfolk pour entretenir mon réseau et suivre mes ventes. Mon code {{code}} donne {{referredTrialDays}} jours d’essai Pro au lieu de {{trialDays}}.\n\nUne fois l’application installée, ce lien remplit le code : {{link}}',
   joinedCount: 'Inscrits',
   subscribedCount: 'Abonnés',
-  daysEarned: 'Jours offerts',
+  daysEarned: 'Jours Pro',
   listTitle: 'Vos parrainages',
   unnamedInvitee: 'Personne invitée',
   joinedOn: 'Inscription le {{date}}',

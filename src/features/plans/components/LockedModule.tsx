@@ -5,10 +5,12 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { Illustration } from '@/components/Illustration';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/theme/colors';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { openPaywall, type ProModule } from '../paywallRoute';
 import { FeatureList } from './FeatureList';
 
@@ -28,9 +30,13 @@ const BENEFIT_KEYS = ['first', 'second', 'third'] as const;
 /** The body of a Pro module that has no data, on the free plan. */
 export function LockedModule({ module }: { module: ProModule }): ReactNode {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
+  const illustration = MODULE_ILLUSTRATIONS[module];
   return (
     <Column gap={16} justify="center" style={styles.content}>
-      <Illustration {...MODULE_ILLUSTRATIONS[module]} />
+      <Column align="center">
+        {isShortWindow ? <IconTile size={64} {...illustration} /> : <Illustration {...illustration} />}
+      </Column>
       <Column gap={6}>
         <Text role="heading" variant="title" align="center">
           {t(`plans.locked.${module}.title`)}

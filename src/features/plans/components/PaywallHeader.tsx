@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { HeroHeader } from '@/components/Hero';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
@@ -8,10 +7,8 @@ import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { goBack } from '@/utils/navigation';
 import { FREE_CONTACT_LIMIT, PRO_EMAIL_LIMIT } from '@domain/entitlements';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { PaywallReason } from '../paywallRoute';
-
-/** Below this window height, divided by the font scale, the full header leaves too little room for the plans. */
-const MIN_FULL_HEADER_HEIGHT = 800;
 
 interface PaywallHeaderProps {
   reason: PaywallReason;
@@ -21,8 +18,8 @@ interface PaywallHeaderProps {
 
 export function PaywallHeader({ reason, isCompact }: PaywallHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isFullSize = !isCompact && height / fontScale >= MIN_FULL_HEADER_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const isFullSize = !isCompact && !isShortWindow;
   const title = t(`plans.headlines.${reason}.title`, {
     contactLimit: FREE_CONTACT_LIMIT,
     emailLimit: PRO_EMAIL_LIMIT,
