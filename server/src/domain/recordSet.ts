@@ -1,3 +1,4 @@
+import { addToIndexes, getCandidateIds } from './fieldIndexes.ts';
 import type { Buyer, Contact, Lead, Match, Profile, Property, Sequence, Task, Touch } from './records.ts';
 
 export const COLLECTIONS = [
@@ -56,16 +57,15 @@ export function deleteRecords(collection: Collection, records: readonly AnyRecor
 }
 
 /** Returns the records whose `field` equals `value`. */
-export function filterByField<T, F extends keyof T>(
+export function filterByField<T extends AnyRecord, F extends keyof T>(
   records: ReadonlyMap<string, T>,
   field: F,
   value: T[F],
 ): T[] {
-  const matchingRecords: T[] = [];
-  for (const record of records.values()) {
-    if (record[field] === value) matchingRecords.push(record);
-  }
-  return matchingRecords;
+  return getCandidateIds(records, field, value).flatMap((id) => {
+    const record = records.get(id);
+    return record && record[field] === value ? [record] : [];
+  });
 }
 
 /** Looks up a nullable reference. */
@@ -105,9 +105,13 @@ export class RecordsDraft {
   applyChanges(changes: readonly Change[]): void {
     for (const change of changes) {
       if (change.kind === 'profile') this.records = { ...this.records, profile: change.profile };
-      else if (change.kind === 'put') this.getCopy(change.collection).set(change.record.id, change.record);
+      else if (change.kind === 'put') this.setRecord(change.collection, change.record);
       else this.getCopy(change.collection).delete(change.id);
     }
+  }
+
+  private setRecord(collection: Collection, record: AnyRecord): void {
+    addToIndexes(this.getCopy(collection).set(record.id, record), record);
   }
 
   private getCopy(collection: Collection): Map<string, AnyRecord> {
