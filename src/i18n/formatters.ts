@@ -44,20 +44,26 @@ export interface Formatters {
   formatDueDate: (dueAt: CalendarDate, today: CalendarDate) => string;
 }
 
+function createNumberFormatter(localeCode: string, maximumFractionDigits: number): (value: number) => string {
+  const numberFormat = new Intl.NumberFormat(localeCode, { maximumFractionDigits });
+  // French groups digits with U+202F, which has almost no width in the app's font.
+  return (value) => numberFormat.format(value).replaceAll('\u202f', '\u00a0');
+}
+
 function createFormatters(locale: Locale): Formatters {
   const t = i18n.getFixedT(locale);
   const dateLocale = locale === 'fr' ? fr : enGB;
-  const numberFormat = new Intl.NumberFormat(dateLocale.code, { maximumFractionDigits: 1 });
-  const twoDecimalFormat = new Intl.NumberFormat(dateLocale.code, { maximumFractionDigits: 2 });
+  const formatNumber = createNumberFormatter(dateLocale.code, 1);
+  const formatWithTwoDecimals = createNumberFormatter(dateLocale.code, 2);
 
   function formatMoney(amount: number): string {
-    return t('units.euros', { value: numberFormat.format(Math.round(amount)) });
+    return t('units.euros', { value: formatNumber(Math.round(amount)) });
   }
 
   function formatCompactMoney(amount: number): string {
     if (amount < 1_000) return formatMoney(amount);
-    if (amount < 999_950) return t('units.thousandEuros', { value: numberFormat.format(amount / 1_000) });
-    return t('units.millionEuros', { value: twoDecimalFormat.format(amount / 1_000_000) });
+    if (amount < 999_950) return t('units.thousandEuros', { value: formatNumber(amount / 1_000) });
+    return t('units.millionEuros', { value: formatWithTwoDecimals(amount / 1_000_000) });
   }
 
   function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
@@ -92,12 +98,12 @@ function createFormatters(locale: Locale): Formatters {
   }
 
   return {
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber,
     formatMoney,
     formatCompactMoney,
-    formatPercent: (share) => t('units.percent', { value: numberFormat.format(Math.round(share * 100)) }),
+    formatPercent: (share) => t('units.percent', { value: formatNumber(Math.round(share * 100)) }),
     formatRate: (basisPoints) =>
-      t('units.percent', { value: twoDecimalFormat.format((basisPoints * 100) / FULL_RATE) }),
+      t('units.percent', { value: formatWithTwoDecimals((basisPoints * 100) / FULL_RATE) }),
     formatDate,
     formatRelativeDate,
     formatDueDate,

@@ -8,8 +8,8 @@ export const validation = {
   rate: 'Enter a percentage. Example: 10%',
   email: 'Enter one email address. Example: marie@example.org',
   phone: {
-    tooShort: 'This number is too short. Example: +33 6 39 98 12 34',
-    tooLong: 'This number is too long. Example: +33 6 39 98 12 34',
-    invalid: 'Check this number, or add its country code. Example: +33 6 39 98 12 34',
+    tooShort: 'This number is too short. Example: +33 6 39 98 12 34',
+    tooLong: 'This number is too long. Example: +33 6 39 98 12 34',
+    invalid: 'Check this number, or add its country code. Example: +33 6 39 98 12 34',
   },
 };

@@ -17,7 +17,7 @@ export const tasks: typeof english = {
   unavailable: {
     missingPhone: 'Ajoutez un numéro',
     missingEmail: 'Ajoutez une adresse e-mail',
-    refused: 'Ne souhaite pas être contacté',
+    refused: 'A refusé tout contact',
   },
   linkFailed: {
     whatsapp: 'Impossible d’ouvrir WhatsApp sur ce téléphone.',

@@ -10,8 +10,8 @@ export const validation: typeof english = {
   rate: 'Saisissez un pourcentage. Exemple : 10 %',
   email: 'Saisissez une seule adresse e-mail. Exemple : marie@example.org',
   phone: {
-    tooShort: 'Ce numéro est trop court. Exemple : +33 6 39 98 12 34',
-    tooLong: 'Ce numéro est trop long. Exemple : +33 6 39 98 12 34',
-    invalid: 'Vérifiez ce numéro ou ajoutez son indicatif. Exemple : +33 6 39 98 12 34',
+    tooShort: 'Ce numéro est trop court. Exemple : +33 6 39 98 12 34',
+    tooLong: 'Ce numéro est trop long. Exemple : +33 6 39 98 12 34',
+    invalid: 'Vérifiez ce numéro ou ajoutez son indicatif. Exemple : +33 6 39 98 12 34',
   },
 };
