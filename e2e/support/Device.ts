@@ -50,8 +50,27 @@ export class Device {
     return this.page.getByText(text).and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
   }
 
+  /** Playwright would scroll a sheet that is still below the viewport, and the scroll cancels the press. */
+  async waitForSheetToOpen() {
+    await this.page.evaluate(async () => {
+      const getHeadingTop = () =>
+        [...document.querySelectorAll('[role="dialog"]')]
+          .at(-1)
+          ?.querySelector('[role="heading"]')
+          ?.getBoundingClientRect().top;
+      let previousTop;
+      while (getHeadingTop() !== previousTop || previousTop >= window.innerHeight) {
+        previousTop = getHeadingTop();
+        await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+      }
+    });
+  }
+
   async tapControl(name, role) {
-    await this.getControl(name, role).tap();
+    const control = this.getControl(name, role);
+    await control.waitFor();
+    await this.waitForSheetToOpen();
+    await control.tap();
     this.tapCount += 1;
   }
 
