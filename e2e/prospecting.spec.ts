@@ -43,6 +43,16 @@ test.describe('after two weeks away', () => {
     await expect(device.getText('1 of 7 done')).toBeVisible();
   });
 
+  test('AI draft on the lead requests a text for the latest step', async ({ agent, device }) => {
+    const step = (await agent.getRecords('tasks')).find(({ title }) => title === 'prospecting.firstWeek');
+    await device.tapControl(/^Bernard Faure, Ask about/);
+    const draftRequest = device.page.waitForRequest('**/ai/draft');
+
+    await device.tapControl('AI draft');
+
+    expect((await draftRequest).postDataJSON()).toMatchObject({ taskId: step.id });
+  });
+
   test('deleting the contact stops the sequence', async ({ agent, device }) => {
     const [contact] = await agent.getRecords('contacts');
     await device.page.goto(`/contacts/${contact.id}`);
