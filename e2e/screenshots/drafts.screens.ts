@@ -5,7 +5,8 @@ async function openDraftSheet({ device, agent, t }, contactFields) {
   const contactId = await agent.createContact(contactFields);
   await agent.createTouch(contactId, getDateFromToday(-46));
   await device.launchApp(agent, `/contacts/${contactId}`);
-  await device.tapControl(new RegExp(t('coach.actions.draft')));
+  await device.tapControl(t('network.detail.draft'));
+  return contactId;
 }
 
 test('draft sheet', async ({ device, agent, captureScreen, t }) => {
@@ -40,4 +41,15 @@ test('last draft of the month, for a long name without a phone', async ({
     { name: 'Cabinet de La Rochefoucauld-Montbel', phoneE164: null },
   );
   await captureScreen('draft-cap-no-phone', device.getControl(t('drafts.seePlans')));
+});
+
+test('draft after a refusal on another device', async ({ device, agent, captureScreen, t }) => {
+  const pendingRoute = new Promise((resolve) => device.page.route('**/ai/draft', resolve));
+  const id = await openDraftSheet({ device, agent, t });
+  const route = await pendingRoute;
+  await agent.pushMutations([
+    { type: 'contact.update', input: { id, changes: { consentStatus: 'refused' } } },
+  ]);
+  await route.continue();
+  await captureScreen('draft-refused', device.getControl(t('common.close')));
 });

@@ -54,8 +54,8 @@ export const coach: typeof english = {
     title: 'Proposez {{property}} à {{name}}',
     reason: {
       none: 'Nouveau rapprochement à {{score}}',
-      preapproved: 'Compatible à {{score}}, accord de principe',
-      cash: 'Compatible à {{score}}, achat comptant',
+      preapproved: 'Score {{score}}, accord de principe',
+      cash: 'Score {{score}}, achat comptant',
     },
     advice: 'Un acquéreur reste fidèle à qui le prévient en premier. Proposez une visite sans attendre.',
   },
@@ -125,7 +125,7 @@ export const coach: typeof english = {
   setupProperty: {
     title: 'Suivez un premier bien',
     reason: 'Les relances se planifient seules',
-    advice: 'Ajoutez une estimation ou un mandat en cours. Chaque relance arrivera dans Aujourd’hui.',
+    advice: 'Ajoutez une estimation ou un mandat en cours. Chaque relance arrivera dans Ma journée.',
     action: 'Ajouter un bien',
   },
   setupBuyer: {

@@ -17,7 +17,7 @@ export const drafts: typeof english = {
   },
   tones: { friendly: 'Amical (tu)', formal: 'Formel (vous)' },
   message: 'Message',
-  placeholder: 'Vous pouvez toujours écrire votre message ici.',
+  placeholder: 'Vous pouvez écrire votre message ici.',
   loading: 'Rédaction de votre message',
   anotherVersion: 'Autre version',
   copy: 'Copier',

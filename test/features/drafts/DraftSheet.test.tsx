@@ -14,7 +14,7 @@ async function renderDraftSheet({ contact: contactFields, profile } = {}) {
     handlers: { 'POST /ai/draft': handleDraft },
   });
   await pressControl(/^AI draft/);
-  return { ...app, handleDraft };
+  return { ...app, contact, handleDraft };
 }
 
 function getMessageField() {
@@ -137,4 +137,14 @@ it('disables WhatsApp for a contact without a phone', async () => {
   await renderDraftSheet({ contact: { phoneE164: null } });
 
   expect(screen.getByRole('button', { name: 'Open in WhatsApp' })).toBeDisabled();
+});
+
+it('removes the draft when a sync brings the refusal of the contact', async () => {
+  const { api, contact } = await renderDraftSheet();
+  api.records = createTestRecords({ contacts: [{ ...contact, consentStatus: 'refused' }] });
+
+  await pressControl('Another version');
+
+  expect(screen.getByText('This person asked not to be contacted.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
 });

@@ -14,6 +14,7 @@ import { showToast } from '@/components/Toast';
 import { getStepText } from '@/features/pipeline/sellerTaskTexts';
 import type { PaywallReason } from '@/features/plans/paywallRoute';
 import { getDefaultTone } from '@/features/tasks/messages';
+import { useRecordsSelector } from '@/sync/hooks';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { DRAFT_TONES } from '@domain/drafts';
 import { getShortName } from '@domain/names';
@@ -23,6 +24,7 @@ import { useDraftAvailability } from '../hooks/useDraftAvailability';
 import { useDraftText } from '../hooks/useDraftText';
 import { DraftField } from './DraftField';
 import { DraftNotice } from './DraftNotice';
+import { RefusedDraftSheet } from './RefusedDraftSheet';
 
 export type DraftSheetResult =
   | { action: 'send'; text: string }
@@ -32,7 +34,7 @@ export type DraftSheetResult =
 interface DraftSheetProps {
   contact: Contact;
   topics: DraftTopics;
-  onClose: (result: DraftSheetResult) => void;
+  onClose: (result?: DraftSheetResult) => void;
 }
 
 function getTopicLabel(topic: DraftTopic): string {
@@ -57,11 +59,15 @@ export function DraftSheet({ contact, topics, onClose }: DraftSheetProps): React
   const [tone, setTone] = useState(getDefaultTone(contact));
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const { remainingCount, restriction } = useDraftAvailability();
+  // Read from the store, because the sync before a draft can bring a refusal from another device.
+  const isRefused = useRecordsSelector(
+    ({ contacts }) => contacts.get(contact.id)?.consentStatus === 'refused',
+  );
   const draft = useDraftText({
     contactId: contact.id,
     topic: topics.find((topic) => topic.purpose === purpose) ?? initialTopic,
     tone,
-    canRequest: restriction === null,
+    canRequest: restriction === null && !isRefused,
   });
   const hasText = !draft.isLoading && draft.text.trim() !== '';
   const hasPhone = contact.phoneE164 !== null;
@@ -84,6 +90,7 @@ export function DraftSheet({ contact, topics, onClose }: DraftSheetProps): React
     setCopiedText(draft.text);
   }
 
+  if (isRefused) return <RefusedDraftSheet contact={contact} onClose={onClose} />;
   return (
     <>
       <SheetHeader

@@ -7,7 +7,6 @@ import { useStartOutreach } from '@/features/tasks/hooks/useStartOutreach';
 import { useSession } from '@/session/useSession';
 import { useToday } from '@/utils/clock';
 import { DraftSheet, type DraftSheetResult } from '../components/DraftSheet';
-import { RefusedDraftSheet } from '../components/RefusedDraftSheet';
 import { selectDraftTopics, type DraftTarget } from '../draftTopics';
 
 /** Returns `openDraft`, which opens the draft sheet, or the Paywall on the free plan. */
@@ -21,8 +20,6 @@ export function useOpenDraft(): (target: DraftTarget) => Promise<void> {
     async (target) => {
       const { contact, task } = target;
       if (!hasProAccess) return openPaywall('drafts');
-      if (contact.consentStatus === 'refused')
-        return openSheet((closeSheet) => <RefusedDraftSheet contact={contact} onClose={closeSheet} />);
 
       const topics = selectDraftTopics(target, engine.getRecords(), today);
       const result = await openSheet<DraftSheetResult>((closeSheet) => (

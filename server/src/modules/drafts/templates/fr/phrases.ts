@@ -34,5 +34,6 @@ export const phrases: Phrases = {
     const location = city === '' ? '' : ` ${formatLocation(city)}`;
     return `${PROPERTY_NOUNS[type].indefinite}${size}${location}`;
   },
-  formatPrice: (amount) => `${amount.toLocaleString('fr-FR')}\u00a0€`,
+  // Some fonts give U+202F, the default group separator, almost no width.
+  formatPrice: (amount) => `${amount.toLocaleString('fr-FR').replaceAll('\u202f', '\u00a0')}\u00a0€`,
 };
