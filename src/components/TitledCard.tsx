@@ -15,7 +15,7 @@ interface TitledCardProps {
 export function TitledCard({ title, subtitle, trailing, children }: TitledCardProps): ReactNode {
   return (
     <Card>
-      <Column gap={2}>
+      <Column gap={4}>
         <Row wrap justify="space-between" style={styles.titleRow}>
           <Text role="heading" variant="heading">
             {title}

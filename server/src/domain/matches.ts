@@ -39,17 +39,21 @@ function groupDismissedPropertyIds(matches: Records['matches']): Map<string, Set
   return propertyIdsByBuyerId;
 }
 
-function scorePairs(buyers: Buyer[], properties: Property[], matches: Records['matches']): ScoredMatch[] {
+/** Returns `findMatches`, which scores one buyer against `properties`. Their city keys are computed once. */
+function createMatchFinder(
+  properties: readonly Property[],
+  matches: Records['matches'],
+): (buyer: Buyer) => ScoredMatch[] {
   const dismissedPropertyIdsByBuyerId = groupDismissedPropertyIds(matches);
   const candidates = properties
     .filter((property) => isOpenStage(property.stage))
     .map((property) => ({ property, cityKey: getCityKey(property.city) }));
 
-  const scoredMatches: ScoredMatch[] = [];
-  for (const buyer of buyers) {
-    if (buyer.archivedAt !== null) continue;
+  return function findMatches(buyer) {
+    if (buyer.archivedAt !== null) return [];
     const buyerCityKey = getBuyerCityKey(buyer);
     const dismissedPropertyIds = dismissedPropertyIdsByBuyerId.get(buyer.id);
+    const scoredMatches: ScoredMatch[] = [];
     for (const { property, cityKey } of candidates) {
       const results = evaluateCriteria(buyer, property, cityKey === buyerCityKey);
       const score = sumMatchPoints(results);
@@ -57,8 +61,12 @@ function scorePairs(buyers: Buyer[], properties: Property[], matches: Records['m
       const isDismissed = dismissedPropertyIds?.has(property.id) ?? false;
       scoredMatches.push({ buyer, property, score, results, isDismissed });
     }
-  }
-  return scoredMatches;
+    return scoredMatches;
+  };
+}
+
+export function omitDismissedMatches(matches: readonly ScoredMatch[]): ScoredMatch[] {
+  return matches.filter((match) => !match.isDismissed);
 }
 
 /** True when the price is more than 10% above the buyer's maximum. */
@@ -79,8 +87,15 @@ export function compareMatchesBestFirst(left: ScoredMatch, right: ScoredMatch): 
 
 /** Returns every match that is not dismissed, unsorted. */
 export function selectAllMatches({ buyers, properties, matches }: MatchRecords): ScoredMatch[] {
-  return scorePairs([...buyers.values()], [...properties.values()], matches).filter(
-    (match) => !match.isDismissed,
+  const findMatches = createMatchFinder([...properties.values()], matches);
+  return omitDismissedMatches([...buyers.values()].flatMap(findMatches));
+}
+
+/** Counts the matches that are not dismissed, holding only one buyer's matches in memory at a time. */
+export function countMatchesByBuyerId({ buyers, properties, matches }: MatchRecords): Map<string, number> {
+  const findMatches = createMatchFinder([...properties.values()], matches);
+  return new Map(
+    [...buyers.values()].map((buyer) => [buyer.id, omitDismissedMatches(findMatches(buyer)).length]),
   );
 }
 
@@ -89,7 +104,8 @@ export function selectBuyerMatches(
   { properties, matches }: Omit<MatchRecords, 'buyers'>,
   buyer: Buyer,
 ): ScoredMatch[] {
-  return scorePairs([buyer], [...properties.values()], matches).sort(compareMatchesBestFirst);
+  const findMatches = createMatchFinder([...properties.values()], matches);
+  return findMatches(buyer).sort(compareMatchesBestFirst);
 }
 
 /** Returns the property's matches that are not dismissed, best first. */
@@ -97,7 +113,6 @@ export function selectPropertyMatches(
   { buyers, matches }: Omit<MatchRecords, 'properties'>,
   property: Property,
 ): ScoredMatch[] {
-  return scorePairs([...buyers.values()], [property], matches)
-    .filter((match) => !match.isDismissed)
-    .sort(compareMatchesBestFirst);
+  const findMatches = createMatchFinder([property], matches);
+  return omitDismissedMatches([...buyers.values()].flatMap(findMatches)).sort(compareMatchesBestFirst);
 }

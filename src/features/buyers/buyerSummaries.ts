@@ -1,5 +1,4 @@
 import { getNameKey } from '@/features/contacts/contactSearch';
-import { selectAllMatches, type MatchRecords } from '@domain/matches';
 import type { Buyer, Contact } from '@domain/records';
 import type { Records } from '@domain/recordSet';
 import { compareStrings, normalizeText } from '@domain/text';
@@ -8,14 +7,6 @@ export interface BuyerSummary {
   buyer: Buyer;
   contact: Contact;
   matchCount: number;
-}
-
-export function countMatchesByBuyerId(records: MatchRecords): Map<string, number> {
-  const matchCounts = new Map<string, number>();
-  for (const { buyer } of selectAllMatches(records)) {
-    matchCounts.set(buyer.id, (matchCounts.get(buyer.id) ?? 0) + 1);
-  }
-  return matchCounts;
 }
 
 /** Returns the active and the archived buyers, best qualified first. */

@@ -4,7 +4,7 @@ import { capitalizeFirstLetter, getFormatters } from '@/i18n/formatters';
 import type { ScoredMatch } from '@domain/matches';
 import type { BuyerCriteria, Contact, PropertyDetails } from '@domain/records';
 
-function joinCaptionParts(parts: readonly (string | null)[]): string {
+export function joinCaptionParts(parts: readonly (string | null)[]): string {
   return capitalizeFirstLetter(parts.filter(Boolean).join(' · '));
 }
 
@@ -19,15 +19,17 @@ export function describeBudget(
   return min && t('buyers.budget.min', { min });
 }
 
-/** Such as `Flat · 3+ rooms · Lyon · €200k–€300k`. */
-export function describeSearch(buyer: BuyerCriteria): string {
-  const description = joinCaptionParts([
-    buyer.type && t(`terms.propertyType.${buyer.type}`),
-    buyer.roomsMin ? t('buyers.roomsMin', { count: buyer.roomsMin }) : null,
-    buyer.city,
-    describeBudget(buyer),
+/** Such as `Flat · 3+ rooms · Lyon`. It is empty when all three are blank. */
+export function describePropertyCriteria({ type, roomsMin, city }: BuyerCriteria): string {
+  return joinCaptionParts([
+    type && t(`terms.propertyType.${type}`),
+    roomsMin ? t('buyers.roomsMin', { count: roomsMin }) : null,
+    city,
   ]);
-  return description || t('buyers.noCriteria');
+}
+
+export function describeSearch(buyer: BuyerCriteria): string {
+  return joinCaptionParts([describePropertyCriteria(buyer), describeBudget(buyer)]) || t('buyers.noCriteria');
 }
 
 function describeFirstMissedCriterion({ buyer, results }: ScoredMatch): string | null {

@@ -1,4 +1,4 @@
-import { isOverBudget, type ScoredMatch } from '@domain/matches';
+import { isOverBudget, omitDismissedMatches, type ScoredMatch } from '@domain/matches';
 
 export type MatchListItem =
   | { type: 'match'; match: ScoredMatch }
@@ -15,7 +15,7 @@ export function buildMatchListItems(
   matches: readonly ScoredMatch[],
   isShowingDismissed: boolean,
 ): MatchListItem[] {
-  const activeMatches = matches.filter((match) => !match.isDismissed);
+  const activeMatches = omitDismissedMatches(matches);
   const overBudgetMatches = activeMatches.filter(isOverBudget);
   const dismissedMatches = matches.filter((match) => match.isDismissed);
 

@@ -2,7 +2,8 @@ export const buyers = {
   financing: { none: 'No financing yet', preapproved: 'Pre-approved', cash: 'Cash' },
   urgency: { low: 'No rush', mid: 'Within months', high: 'Urgent' },
   roomsMin: '{{count}}+ rooms',
-  budget: { range: '{{min}}–{{max}}', max: 'up to {{max}}', min: 'from {{min}}' },
+  // U+2060 prevents a line break after the dash.
+  budget: { range: '{{min}}–\u2060{{max}}', max: 'up to {{max}}', min: 'from {{min}}' },
   noCriteria: 'No search criteria yet',
   scoreLabel: 'Score {{score}} out of 100',
   matchCount_zero: 'No match',
@@ -54,10 +55,10 @@ export const buyers = {
     points: '{{points}} of {{maxPoints}}',
     improvementsTitle: 'What would raise the score',
     improvement: {
-      preapproval: { title: 'A pre-approved loan', advice: 'Offer to introduce your mortgage broker.' },
-      cash: { title: 'A purchase without a loan', advice: 'Ask whether a sale or savings could cover it.' },
-      timing: { title: 'A move within months', advice: 'Ask when they would like to have the keys.' },
-      urgency: { title: 'A firm deadline', advice: 'Ask about a lease, a new job or a school year.' },
+      preapproval: { title: 'A pre-approved loan', advice: 'Offer to introduce your broker.' },
+      cash: { title: 'A purchase without a loan', advice: 'Could a sale or savings cover it?' },
+      timing: { title: 'A move within months', advice: 'Ask when they want the keys.' },
+      urgency: { title: 'A firm deadline', advice: 'Is a lease ending, or a job starting?' },
       criteria: { title: 'A more precise search', advice: 'Fill in the criteria that are still blank.' },
     },
     searchTitle: 'Looking for',
@@ -139,5 +140,5 @@ export const buyers = {
       other: 'wants another type',
     },
   },
-  contactSection: { title: 'Looking to buy' },
+  contactSection: { title: 'Looking to buy', anyProperty: 'Any property' },
 };

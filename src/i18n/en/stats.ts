@@ -5,6 +5,7 @@ export const stats = {
   commission: {
     title: 'Commission earned',
     target: 'of {{amount}} to stay on target',
+    ahead: '{{amount}} ahead of your target',
     progressLabel: '{{percent}} of the target for this period',
     expected: '{{amount}} more expected from upcoming sales',
   },
@@ -21,7 +22,7 @@ export const stats = {
   },
   onCadence: {
     title: 'Warmth by segment',
-    subtitle: 'People who heard from you within their rhythm, as of today',
+    subtitle: 'Contacted within their rhythm, as of today',
   },
   funnel: {
     title: 'Pipeline funnel',
@@ -48,7 +49,7 @@ export const stats = {
     contacts: { title: 'Add your contacts', caption: 'See which segments are warm and which are cooling.' },
     touches: { title: 'Log a touch', caption: 'Follow how many conversations you have each week.' },
     properties: { title: 'Add a property', caption: 'See your funnel, from prospect to sale.' },
-    leads: { title: 'Add a private seller', caption: 'Learn how often prospecting wins a mandate.' },
+    leads: { title: 'Add a private seller', caption: 'See how many become mandates.' },
     referrers: {
       title: 'Note who introduced whom',
       caption: 'Fill in “Introduced by” on a contact to see who brings you business.',

@@ -147,5 +147,5 @@ export const buyers: typeof english = {
       other: 'cherche un autre type de bien',
     },
   },
-  contactSection: { title: 'Projet d’achat' },
+  contactSection: { title: 'Projet d’achat', anyProperty: 'Tout type de bien' },
 };

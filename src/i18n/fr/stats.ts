@@ -7,6 +7,7 @@ export const stats: typeof english = {
   commission: {
     title: 'Honoraires perçus',
     target: 'sur {{amount}} pour tenir l’objectif',
+    ahead: '{{amount}} d’avance sur l’objectif',
     progressLabel: '{{percent}} de l’objectif de la période',
     expected: '{{amount}} attendus des ventes à venir',
   },
@@ -23,11 +24,11 @@ export const stats: typeof english = {
   },
   onCadence: {
     title: 'Réseau à jour, par segment',
-    subtitle: 'Les personnes contactées selon leur rythme, à ce jour',
+    subtitle: 'Personnes contactées selon leur rythme',
   },
   funnel: {
     title: 'Entonnoir de vente',
-    subtitle: 'Les étapes atteintes par les biens de la période',
+    subtitle: 'Étapes atteintes par les biens de la période',
     lost_one: '{{count}} perdu',
     lost_other: '{{count}} perdus',
   },
@@ -56,7 +57,7 @@ export const stats: typeof english = {
     },
     referrers: {
       title: 'Notez qui vous a présenté qui',
-      caption: 'Indiquez-le sur la fiche d’un contact pour voir qui vous apporte des affaires.',
+      caption: 'Remplissez « Sur recommandation de » pour voir qui vous apporte des affaires.',
     },
   },
   editTarget: 'Ajuster mon objectif',

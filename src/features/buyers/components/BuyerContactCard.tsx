@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { ContactAvatar } from '@/features/contacts/components/ContactAvatar';
 import { useStartOutreach } from '@/features/tasks/hooks/useStartOutreach';
 import { getUnavailableReason } from '@/features/tasks/outreach';
+import { SPACING } from '@/theme/tokens';
 import type { Contact } from '@domain/records';
 
 export function BuyerContactCard({ contact }: { contact: Contact }): ReactNode {
@@ -43,6 +45,11 @@ export function BuyerContactCard({ contact }: { contact: Contact }): ReactNode {
           </>
         }
       />
+      {contact.notes !== '' && (
+        <Text variant="caption" numberOfLines={3} style={{ margin: SPACING.rowPadding }}>
+          {contact.notes}
+        </Text>
+      )}
     </ListCard>
   );
 }

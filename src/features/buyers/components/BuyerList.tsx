@@ -9,12 +9,8 @@ import { NoResults } from '@/components/States';
 import { useSyncRefreshControl } from '@/features/sync/hooks/useSyncRefreshControl';
 import { useCollection } from '@/sync/hooks';
 import { SPACING } from '@/theme/tokens';
-import {
-  countMatchesByBuyerId,
-  searchBuyerSummaries,
-  selectBuyerSummaries,
-  type BuyerSummary,
-} from '../buyerSummaries';
+import { countMatchesByBuyerId } from '@domain/matches';
+import { searchBuyerSummaries, selectBuyerSummaries, type BuyerSummary } from '../buyerSummaries';
 import { BuyerCard } from './BuyerCard';
 import { CardSeparator } from './CardSeparator';
 import { ListBanners } from './ListBanners';

@@ -9,19 +9,19 @@ import { useCollection } from '@/sync/hooks';
 import { SPACING } from '@/theme/tokens';
 import type { Buyer } from '@domain/records';
 import { filterByField } from '@domain/recordSet';
-import { describeSearch } from '../buyerTexts';
+import { describeBudget, describePropertyCriteria, joinCaptionParts } from '../buyerTexts';
 import { useBuyerMatches } from '../hooks/useBuyerMatches';
 import { ScoreRing } from './ScoreRing';
 
 function BuyerRow({ buyer }: { buyer: Buyer }): ReactNode {
   const { t } = useTranslation();
   const { activeMatchCount } = useBuyerMatches(buyer);
+  const status =
+    buyer.archivedAt === null ? t('buyers.matchCount', { count: activeMatchCount }) : t('buyers.archived');
   return (
     <ListRow
-      title={describeSearch(buyer)}
-      caption={
-        buyer.archivedAt === null ? t('buyers.matchCount', { count: activeMatchCount }) : t('buyers.archived')
-      }
+      title={describePropertyCriteria(buyer) || t('buyers.contactSection.anyProperty')}
+      caption={joinCaptionParts([describeBudget(buyer), status])}
       leading={<ScoreRing score={buyer.score} size={44} />}
       hasChevron
       onPress={() => router.navigate(`/buyers/${buyer.id}`)}

@@ -72,6 +72,7 @@ export function MatchActions({ match, contact }: { match: ScoredMatch; contact: 
         {canSend && (
           <IconButton
             shape="round"
+            variant="neutral"
             icon="sparkles-outline"
             label={t('buyers.matches.draftLabel', { title })}
             onPress={() => openDraft({ contact, matchedProperty: property })}

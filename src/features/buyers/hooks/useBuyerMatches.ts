@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useCollection } from '@/sync/hooks';
-import { selectBuyerMatches, type ScoredMatch } from '@domain/matches';
+import { omitDismissedMatches, selectBuyerMatches, type ScoredMatch } from '@domain/matches';
 import type { Buyer } from '@domain/records';
 
 interface BuyerMatches {
@@ -14,6 +14,6 @@ export function useBuyerMatches(buyer: Buyer): BuyerMatches {
   const storedMatches = useCollection('matches');
   return useMemo(() => {
     const matches = selectBuyerMatches({ properties, matches: storedMatches }, buyer);
-    return { matches, activeMatchCount: matches.filter((match) => !match.isDismissed).length };
+    return { matches, activeMatchCount: omitDismissedMatches(matches).length };
   }, [properties, storedMatches, buyer]);
 }

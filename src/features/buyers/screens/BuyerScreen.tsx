@@ -58,7 +58,7 @@ function BuyerDetail({ buyer, contact, tab, onDelete }: BuyerDetailProps): React
 
   const header = (
     <>
-      <Header title={contact.name} subtitle={describeSearch(buyer)}>
+      <Header title={contact.name} subtitle={describeSearch({ ...buyer, roomsMin: null })}>
         <IconButton icon="create-outline" label={t('common.edit')} onPress={editBuyer} />
         <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openActions} />
       </Header>

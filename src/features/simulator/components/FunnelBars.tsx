@@ -10,8 +10,8 @@ import { formatStepCount, FUNNEL_STEPS, type FunnelStep } from '../funnelTexts';
 
 export const BAR_GAP = 40;
 
-const CHART_HEIGHT = 104;
-const MAX_BAR_HEIGHT = 72;
+const CHART_HEIGHT = 98;
+const MAX_BAR_HEIGHT = 68;
 const MIN_BAR_HEIGHT = 6;
 const BAR_RADIUS = 10;
 /** Up to this count the scale is fixed, so the bars grow with the target instead of always filling the chart. */
@@ -87,4 +87,7 @@ export function FunnelBars({ counts }: { counts: FunnelCounts | null }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT }, count: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT, marginTop: -8 },
+  count: { position: 'absolute' },
+});

@@ -47,7 +47,7 @@ function ValueSlider({ name, text, isReadOnly, onChangeText }: ValueSliderProps)
       onSlidingStart={() => setHeldValue(value)}
       onValueChange={(newValue) => onChangeText(formatFieldValue(name, Math.round(newValue)))}
       onSlidingComplete={() => setHeldValue(null)}
-      hitSlop={6}
+      hitSlop={12}
       style={styles.slider}
     />
   );
@@ -77,8 +77,8 @@ export function SliderField({ control, name, isReadOnly }: SliderFieldProps): Re
   }
 
   return (
-    <Column>
-      <Row gap={12}>
+    <Column style={styles.field}>
+      <Row gap={12} style={styles.inputRow}>
         <Text variant="label" flex={1}>
           {label}
         </Text>
@@ -115,6 +115,7 @@ export function SliderField({ control, name, isReadOnly }: SliderFieldProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
+  field: { pointerEvents: 'box-none' },
   input: {
     width: 108,
     minHeight: SIZES.chip,
@@ -129,5 +130,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   focusedInput: { borderWidth: 2, borderColor: colors.primary },
   invalidInput: { borderWidth: 2, borderColor: tones.red.text },
   error: { marginTop: 4 },
-  slider: { height: 32 },
+  // The slider's touch area extends under the input rows, so that all four fields fit below the chart.
+  slider: { height: SIZES.touchTarget, marginVertical: -8 },
+  inputRow: { zIndex: 1, pointerEvents: 'box-none' },
 }));

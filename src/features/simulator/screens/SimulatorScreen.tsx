@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
@@ -63,6 +63,7 @@ function SimulatorForm(): ReactNode {
       footer={
         <Button
           label={t('simulator.save')}
+          icon={hasProAccess ? undefined : 'lock-closed'}
           onPress={requirePro(saveTarget)}
           isBusy={formState.isSubmitting}
         />
@@ -72,7 +73,7 @@ function SimulatorForm(): ReactNode {
       <ReadOnlyBanner module="simulator" />
       <YearlyTargetsHero inputs={inputs} />
       <MonthlyTargetsCard inputs={inputs} />
-      <Card gap={2}>
+      <Card gap={0} style={styles.fields}>
         {FIELD_NAMES.map((name) => (
           <SliderField key={name} control={control} name={name} isReadOnly={!hasProAccess} />
         ))}
@@ -93,3 +94,5 @@ export function SimulatorScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { paddingTop: 12, paddingBottom: 8 } });

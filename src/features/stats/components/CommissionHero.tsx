@@ -23,7 +23,9 @@ export function CommissionHero({ earnedAmount, expectedAmount, targetAmount }: C
             {formatMoney(earnedAmount)}
           </Text>
           <Text variant="caption" color="heroCaption">
-            {t('stats.commission.target', { amount: formatMoney(targetAmount) })}
+            {earnedAmount > targetAmount
+              ? t('stats.commission.ahead', { amount: formatMoney(earnedAmount - targetAmount) })
+              : t('stats.commission.target', { amount: formatMoney(targetAmount) })}
           </Text>
         </Column>
         <ProgressRing
