@@ -7,9 +7,10 @@ test('buyer list, detail and matches', async ({ device, establishedAgent, captur
   await captureScreen('buyers', device.getText('Hugo Lambert'));
   await device.tapControl(/^Nadia Benali/);
   await captureScreen('buyer-profile', device.getText(t('buyers.detail.scoreTitle')));
-  await device.tapControl(t('buyers.detail.matchesTab', { count: 2 }), 'tab');
+  await device.tapControl(t('buyers.detail.matchesTab', { count: 3 }), 'tab');
   await captureScreen('buyer-matches', device.getText('Rue Duguesclin'));
   await device.tapControl(t('buyers.matches.showDismissed', { count: 1 }));
+  await device.scrollToElement(device.getText(t('buyers.matches.restore')));
   await captureScreen('buyer-matches-dismissed', device.getText(t('buyers.matches.restore')));
   await device.tapControl(t('common.moreActions'));
   await captureScreen('buyer-menu', device.getText(t('buyers.detail.archiveCaption')));
