@@ -35,3 +35,11 @@ test('a target saved offline reaches the profile after reconnecting', async ({ a
     .poll(() => agent.getProfile())
     .toMatchObject({ yearlyTarget: 85_000, contactToMandateRate: 250 });
 });
+
+test('dragging a slider to its end sets the maximum of its range', async ({ agent, device }) => {
+  await device.launchApp(agent, '/simulator');
+
+  await device.swipeHorizontally(device.getControl('Adjust: Yearly target', 'slider'), 180);
+
+  await expect(device.getField('Yearly target')).toHaveValue('€200,000');
+});

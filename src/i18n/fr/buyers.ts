@@ -3,7 +3,7 @@ import type { buyers as english } from '../en/buyers';
 export const buyers: typeof english = {
   financing: { none: 'Sans financement', preapproved: 'Accord de principe', cash: 'Comptant' },
   urgency: { low: 'Sans urgence', mid: 'Quelques mois', high: 'Urgent' },
-  roomsMin: '{{count}} p. et +',
+  roomsMin: 'T{{count}}+',
   budget: { range: '{{min}} à {{max}}', max: 'jusqu’à {{max}}', min: 'à partir de {{min}}' },
   noCriteria: 'Aucun critère pour l’instant',
   scoreLabel: 'Score de {{score}} sur 100',
@@ -68,7 +68,7 @@ export const buyers: typeof english = {
     openContact: 'Voir le contact',
     call: 'Appeler {{name}}',
     archive: 'Archiver',
-    archiveCaption: 'Ne cherche plus. Ses critères sont conservés.',
+    archiveCaption: 'Ses critères sont conservés.',
     archivedToast: 'Recherche archivée.',
     archivedNotice: 'Recherche archivée le {{date}} et exclue des rapprochements.',
     reactivate: 'Réactiver',

@@ -17,9 +17,9 @@ export const simulator: typeof english = {
   monthlyTitle: 'Chaque mois',
   monthlySummary: 'Chaque mois : {{counts}}',
   actualSummary: 'Depuis le début du mois : {{counts}}',
-  actual: 'Réalisé : {{value}}',
+  actual: 'Réel : {{value}}',
   actualExplanation:
-    '« Réalisé » porte sur ce mois-ci : les différents prospects contactés, les mandats et les ventes signés.',
+    '« Réel » porte sur ce mois-ci : les différents prospects contactés, les mandats et les ventes signés.',
   fields: {
     yearlyTarget: 'Objectif annuel',
     avgCommission: 'Honoraires moyens',

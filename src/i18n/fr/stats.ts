@@ -41,8 +41,8 @@ export const stats: typeof english = {
   },
   referrers: {
     title: 'Vos meilleurs prescripteurs',
-    introduced_one: 'A présenté {{count}} personne',
-    introduced_other: 'A présenté {{count}} personnes',
+    introduced_one: '{{count}} recommandation',
+    introduced_other: '{{count}} recommandations',
     mandates_one: '{{count}} mandat',
     mandates_other: '{{count}} mandats',
   },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -10,10 +11,10 @@ import { describeBudget } from '../buyerTexts';
 function CriterionRow({ label, value }: { label: string; value: string | number | null }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row accessible gap={16} align="flex-start">
+    <Row accessible wrap style={styles.row}>
       <Text color="secondary">{label}</Text>
       <Text
-        flex={1}
+        style={styles.value}
         align="right"
         variant={value === null ? 'body' : 'bodyStrong'}
         color={value === null ? 'secondary' : 'text'}
@@ -43,3 +44,5 @@ export function CriteriaCard({ criteria }: { criteria: BuyerCriteria }): ReactNo
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ row: { columnGap: 16 }, value: { flexGrow: 1, maxWidth: '100%' } });

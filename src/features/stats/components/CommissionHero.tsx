@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { HeroCard } from '@/components/Hero';
 import { Column, Row } from '@/components/Layout';
 import { ProgressRing } from '@/components/Progress';
@@ -35,7 +36,13 @@ export function CommissionHero({ earnedAmount, expectedAmount, targetAmount }: C
           trackColor="heroTrack"
           size={78}
         >
-          <Text variant="heading" color="onHero" maxFontSizeMultiplier={1.1}>
+          <Text
+            variant="heading"
+            color="onHero"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.percent}
+          >
             {percent}
           </Text>
         </ProgressRing>
@@ -48,3 +55,5 @@ export function CommissionHero({ earnedAmount, expectedAmount, targetAmount }: C
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ percent: { maxWidth: 60 } });
