@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { summarizeUsage } from '@/features/plans/usage';
 import { getFormatters } from '@/i18n/formatters';
 import { getWeekStart, type CalendarDate } from '@domain/dates';
 import { calculateRemainingCount, type Entitlements } from '@domain/entitlements';
@@ -18,13 +19,12 @@ export function formatSimulatorCaption(profile: Profile, { hasProAccess }: Entit
 }
 
 export function formatCampaignsCaption(
-  profile: Profile,
+  records: Records,
   entitlements: Entitlements,
   today: CalendarDate,
 ): string {
   if (!entitlements.hasProAccess) return t('more.campaignsLocked');
-  // Until the first sync of a month, the cached counter is that of an earlier month.
-  const usedCount = profile.usageMonth < today.slice(0, 7) ? 0 : profile.emailsMonth;
-  const count = calculateRemainingCount(entitlements.emailLimit, usedCount);
+  const { limit, usedCount } = summarizeUsage(records, entitlements, today).emails;
+  const count = calculateRemainingCount(limit, usedCount);
   return count === null ? t('more.campaignsUnlimited') : t('more.campaignsCaption', { count });
 }

@@ -88,6 +88,8 @@ const FIELD_FORMATTERS: FieldFormatters = {
 
 const FIELD_NAMES = Object.keys(FIELD_FORMATTERS) as FieldName[];
 
+const DEFAULT_VALUES: Partial<FieldValues> = { remindersPaused: false, consentStatus: 'unknown' };
+
 export interface MutationDescription {
   action: string;
   /** The contact or property concerned, when it is known. */
@@ -109,7 +111,7 @@ function findSubject({ type, input }: Mutation, findRecordName: FindRecordName):
   return findRecordName(input.id) ?? ('contactId' in input ? findRecordName(input.contactId) : null);
 }
 
-/** An update lists the fields that it clears. Other mutations leave out blank fields and their subject's name. */
+/** An update lists every changed field. Other mutations leave out blanks, defaults and their subject's name. */
 export function describeMutation(mutation: Mutation, findRecordName: FindRecordName): MutationDescription {
   const { input } = mutation;
   const isUpdate = 'changes' in input;
@@ -122,7 +124,7 @@ export function describeMutation(mutation: Mutation, findRecordName: FindRecordN
     const value = values[name];
     if (value === undefined) return [];
     const isBlank = value === null || value === '';
-    if (!isUpdate && (isBlank || value === subject)) return [];
+    if (!isUpdate && (isBlank || value === subject || value === DEFAULT_VALUES[name])) return [];
     return {
       label: t(`unsyncedChanges.fields.${name}`),
       value: isBlank ? t('unsyncedChanges.cleared') : formatField(name, value, findRecordName),

@@ -25,7 +25,7 @@ export const settings = {
   crashReports: 'Crash reports',
   crashReportsCaption:
     'Crash reports help us fix problems. They hold your account number, never your contacts. Google may process them outside Europe.',
-  privacy: 'Privacy policy',
+  privacy: 'Privacy notice',
   terms: 'Terms of use',
   version: 'Version',
   countries: {

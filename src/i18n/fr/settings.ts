@@ -27,7 +27,7 @@ export const settings: typeof english = {
   crashReports: 'Rapports de plantage',
   crashReportsCaption:
     'Ces rapports nous aident à corriger les problèmes. Ils contiennent votre numéro de compte, jamais vos contacts. Google peut les traiter hors d’Europe.',
-  privacy: 'Politique de confidentialité',
+  privacy: 'Confidentialité',
   terms: 'Conditions d’utilisation',
   version: 'Version',
   countries: {

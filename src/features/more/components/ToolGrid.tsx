@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Layout';
 import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { useReferralCaption } from '@/features/referrals/hooks/useReferralCaption';
-import { useCollection, useProfile } from '@/sync/hooks';
+import { useRecords } from '@/sync/hooks';
 import { SPACING } from '@/theme/tokens';
 import { useToday } from '@/utils/clock';
 import { countWeekTouches, formatCampaignsCaption, formatSimulatorCaption } from '../toolCaptions';
@@ -11,9 +11,9 @@ import { ToolTile } from './ToolTile';
 
 export function ToolGrid(): ReactNode {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const records = useRecords();
+  const { profile, touches } = records;
   const entitlements = useEntitlements();
-  const touches = useCollection('touches');
   const today = useToday();
   const referralCaption = useReferralCaption();
   const touchCount = useMemo(() => countWeekTouches(touches, today), [touches, today]);
@@ -45,7 +45,7 @@ export function ToolGrid(): ReactNode {
           icon="mail"
           tone="amber"
           title={t('more.campaigns')}
-          caption={formatCampaignsCaption(profile, entitlements, today)}
+          caption={formatCampaignsCaption(records, entitlements, today)}
           isLocked={isLocked}
         />
         <ToolTile

@@ -1,0 +1,33 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { deviceSharing } from '@/services/device/deviceSharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+beforeEach(() => shareAsync.mockReset());
+
+it('shares a JSON file with the given name and content', async () => {
+  let sharedFile;
+  shareAsync.mockImplementation(async (uri, { mimeType }) => {
+    const file = new File(uri);
+    sharedFile = { name: file.name, content: await file.text(), mimeType };
+  });
+
+  await deviceSharing.shareJsonFile('export.json', '{}');
+
+  expect(sharedFile).toEqual({ name: 'export.json', content: '{}', mimeType: 'application/json' });
+});
+
+it('deletes the file after sharing', async () => {
+  await deviceSharing.shareJsonFile('export.json', '{}');
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+it('deletes the file when sharing fails', async () => {
+  shareAsync.mockRejectedValue(new Error('sharing failed'));
+
+  await expect(deviceSharing.shareJsonFile('export.json', '{}')).rejects.toThrow('sharing failed');
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
