@@ -37,7 +37,7 @@ function createContactRequest(fields) {
 
 test('More and the account', async ({ device, establishedAgent, captureScreen, t }) => {
   await device.page.route('**/export', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
   );
   await device.launchApp(establishedAgent, '/more');
   await captureScreen('more', device.getText(t('more.stats')));
@@ -52,7 +52,7 @@ test('More and the account', async ({ device, establishedAgent, captureScreen, t
   await device.tapControl(t('account.deletion.exportFirst'));
   await captureScreen('export', device.getText(t('account.export.message')));
   await device.tapControl(t('account.export.action'));
-  await captureScreen('export-error', device.getText(t('errors.internal_error')));
+  await captureScreen('export-error', device.getText(t('errors.service_unavailable')));
 });
 
 test('More offline on the free plan', async ({ device, captureScreen, t }) => {
@@ -145,4 +145,6 @@ test('Unsynced changes', async ({ device, captureScreen, t }) => {
   await captureScreen('unsynced-several', device.getText(LONG_NAME));
   await device.scrollToElement(device.getText(t('unsyncedChanges.actions.touch.create')));
   await captureScreen('unsynced-waiting', device.getText(t('unsyncedChanges.actions.touch.create')));
+  await device.getControl(t('unsyncedChanges.discard')).last().tap();
+  await captureScreen('unsynced-discard', device.getText(t('unsyncedChanges.discardMessage')));
 });

@@ -24,7 +24,7 @@ export const settings = {
   countrySearch: 'Search countries',
   crashReports: 'Crash reports',
   crashReportsCaption:
-    'Crash reports help us fix problems. They hold your account number, never your contacts. Google may process them outside Europe.',
+    'Crash reports help us fix problems. They hold your account ID, never your contacts. Google may process them outside Europe.',
   privacy: 'Privacy notice',
   terms: 'Terms of use',
   version: 'Version',

@@ -26,7 +26,7 @@ export const settings: typeof english = {
   countrySearch: 'Rechercher un pays',
   crashReports: 'Rapports de plantage',
   crashReportsCaption:
-    'Ces rapports nous aident à corriger les problèmes. Ils contiennent votre numéro de compte, jamais vos contacts. Google peut les traiter hors d’Europe.',
+    'Ces rapports nous aident à corriger les problèmes. Ils contiennent l’identifiant de votre compte, jamais vos contacts. Google peut les traiter hors d’Europe.',
   privacy: 'Confidentialité',
   terms: 'Conditions d’utilisation',
   version: 'Version',

@@ -4,14 +4,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { ListCard } from '@/components/Card';
+import { Divider, ListCard } from '@/components/Card';
 import { formatAmountInput } from '@/components/forms/fieldSchemas';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Header } from '@/components/Header';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
 import { useSubmitMutations } from '@/features/sync/hooks/useSubmitMutations';
 import { useProfile } from '@/sync/hooks';
 import { getChangedFields } from '@/utils/changedFields';
@@ -73,7 +73,10 @@ export function ProfileScreen(): ReactNode {
         placeholder={t('account.profile.signaturePlaceholder')}
         hint={t('account.profile.signatureHint')}
       />
-      <SectionHeader title={t('account.profile.targets')} />
+      <Divider />
+      <Text role="heading" variant="heading">
+        {t('account.profile.targets')}
+      </Text>
       <FormTextField
         control={control}
         name="yearlyTarget"

@@ -6,10 +6,15 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/Toast';
+import { hideToast, showToast } from '@/components/Toast';
 import { useSettings } from '@/settings/useSettings';
 import { useDailyReminder } from '../hooks/useDailyReminder';
 import { formatTimeOfDay } from '../timeOfDay';
+
+function openReminderScreen(): void {
+  hideToast();
+  router.navigate('/reminder');
+}
 
 export function ReminderOffer(): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +28,7 @@ export function ReminderOffer(): ReactNode {
     showToast({
       message: isActive ? t('reminders.enabledToast', { time }) : t('reminders.deniedTitle'),
       isError: !isActive,
-      action: { label: t('reminders.change'), onPress: () => router.navigate('/reminder') },
+      action: { label: t('reminders.change'), onPress: openReminderScreen },
     });
   }
 
