@@ -1,6 +1,7 @@
 import { MS_PER_DAY } from '../server/src/domain/dates';
 import { createAgent, FREE_PLAN, signInAgent } from './support/agents';
 import { expect, test } from './support/fixtures';
+import { selectTestLogin } from './support/testLogins';
 
 function createNumberedContacts(agent, contactCount) {
   return agent.createContacts(
@@ -28,7 +29,7 @@ async function signUpWithReferralCode(device, referralCode) {
   await device.getField('Referral code').fill(referralCode);
   await device.tapControl('Sign in or create an account');
   const signInRequest = device.page.waitForRequest('**/auth/session');
-  await device.tapControl('New agent');
+  await selectTestLogin(device, 'New agent');
   await device.getField('Your name').fill('Julien Morel');
   await device.tapControl('Continue');
   await device.getField('Yearly commission target').waitFor();
