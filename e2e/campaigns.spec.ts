@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readSentMail, waitForUnsubscribeUrl } from './campaigns/mail';
 import { expect, test } from './support/fixtures';
-import { readSentMail, waitForUnsubscribeUrl } from './support/mail';
 
 const CONTENT = { segment: 'client', subject: 'Spring news', body: 'Hello {firstName},' };
 
@@ -86,7 +86,7 @@ test('a draft is deleted from the list', async ({ agent, device }) => {
   await device.tapControl('Delete draft: Spring news');
   await device.tapControl('Delete');
 
-  await expect(device.getText('Write once, reach a whole segment')).toBeVisible();
+  await expect(device.getText('Write to a whole segment')).toBeVisible();
   expect(await getCampaigns(agent)).toEqual([]);
 });
 

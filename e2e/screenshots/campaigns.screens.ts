@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { waitForUnsubscribeUrl } from '../campaigns/mail';
 import { FREE_PLAN } from '../support/agents';
 import { API_URL } from '../support/environment';
-import { waitForUnsubscribeUrl } from '../support/mail';
 import { test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Marie-Bénédicte de La Rochefoucauld-Montbel';

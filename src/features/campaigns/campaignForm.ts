@@ -41,6 +41,18 @@ export const campaignFormSchema = z.object({
   body: createTemplateSchema(LIMITS.notesLength),
 });
 
+/** Blank content is not worth keeping, whichever segment is selected. */
+export function hasContentChanges(content: CampaignContent, initialContent: CampaignContent): boolean {
+  const { segment, subject, body, excludedContactIds } = content;
+  if (subject === '' && body === '' && excludedContactIds.length === 0) return false;
+  return (
+    subject !== initialContent.subject ||
+    body !== initialContent.body ||
+    segment !== initialContent.segment ||
+    excludedContactIds.join() !== initialContent.excludedContactIds.join()
+  );
+}
+
 /** A draft can be incomplete, but the server refuses one that is too long. */
 export function exceedsLengthLimits({ subject, body }: CampaignContent): boolean {
   return subject.trim().length > LIMITS.nameLength || body.trim().length > LIMITS.notesLength;

@@ -52,9 +52,9 @@ export const campaigns: typeof english = {
     afterSending: 'E-mails du mois, après l’envoi',
     exhausted: 'Votre quota du mois est atteint. Les envois reprennent le {{date}}.',
     insufficient_one:
-      'Il reste {{count}} e-mail jusqu’au {{date}}. Décochez des contacts ou gardez un brouillon.',
+      'Il reste {{count}} e-mail jusqu’au {{date}}. Décochez des contacts ou reportez l’envoi.',
     insufficient_other:
-      'Il reste {{count}} e-mails jusqu’au {{date}}. Décochez des contacts ou gardez un brouillon.',
+      'Il reste {{count}} e-mails jusqu’au {{date}}. Décochez des contacts ou reportez l’envoi.',
   },
   composer: {
     step: 'Étape {{number}} sur {{total}}',
@@ -86,7 +86,8 @@ export const campaigns: typeof english = {
     checkAll: 'Tout cocher',
     uncheckAll: 'Tout décocher',
     emptyTitle: 'Ce segment est encore vide',
-    emptyMessage: 'Choisissez un autre segment, ou complétez celui-ci depuis Réseau.',
+    emptyMessage: 'Choisissez un autre segment, ou complétez celui-ci.',
+    import: 'Importer des contacts',
     unsubscribedError: 'Impossible d’afficher les désinscriptions. Elles seront tout de même respectées.',
   },
   message: {

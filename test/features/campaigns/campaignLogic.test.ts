@@ -1,4 +1,8 @@
-import { insertFirstNamePlaceholder, selectDefaultSegment } from '@/features/campaigns/campaignForm';
+import {
+  hasContentChanges,
+  insertFirstNamePlaceholder,
+  selectDefaultSegment,
+} from '@/features/campaigns/campaignForm';
 import { buildCampaignListItems } from '@/features/campaigns/campaignListItems';
 import { readLocalDrafts, writeLocalDraft } from '@/features/campaigns/localDrafts';
 import {
@@ -50,6 +54,16 @@ it('defaults to a segment in which someone has an email', () => {
   );
 
   expect(selectDefaultSegment(contacts)).toBe('wider');
+});
+
+it.each([
+  [{ segment: 'team' }, false],
+  [{ excludedContactIds: ['a'] }, true],
+  [{ body: 'Hello' }, true],
+])('counts %o in a blank campaign as a change: %s', (fields, expectedResult) => {
+  const blankContent = { ...localDraft.content, subject: '' };
+
+  expect(hasContentChanges({ ...blankContent, ...fields }, blankContent)).toBe(expectedResult);
 });
 
 it('inserts the placeholder over the selected text', () => {

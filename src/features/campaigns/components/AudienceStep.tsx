@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonList } from '@/components/Skeleton';
-import { NoResults } from '@/components/States';
+import { EmptyState, NoResults } from '@/components/States';
 import { OfflineBanner } from '@/features/sync/components/SyncBanners';
 import { SPACING } from '@/theme/tokens';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -28,11 +29,18 @@ function EmptyAudience({ audience }: { audience: Audience }): ReactNode {
   const { t } = useTranslation();
   if (audience.entries.length === 0)
     return (
-      <NoResults
+      <EmptyState
         icon="people"
         title={t('campaigns.audience.emptyTitle')}
         message={t('campaigns.audience.emptyMessage')}
-      />
+      >
+        <Button
+          variant="soft"
+          icon="download-outline"
+          label={t('campaigns.audience.import')}
+          onPress={() => router.navigate('/import')}
+        />
+      </EmptyState>
     );
   return audience.unsubscribedQuery.isLoading ? <SkeletonList /> : <NoResults />;
 }

@@ -7,6 +7,7 @@ import { Chip } from '@/components/Chips';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { hideToast } from '@/components/Toast';
 import { OfflineBanner } from '@/features/sync/components/SyncBanners';
 import { insertFirstNamePlaceholder, type TextSelection } from '../campaignForm';
 import type { Composer } from '../hooks/useComposer';
@@ -31,6 +32,12 @@ export function MessageStep({ composer }: { composer: Composer }): ReactNode {
     form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
   }
 
+  function openPreview(): void {
+    // The Undo of an AI draft must not replace the text after it has been validated.
+    hideToast();
+    composer.setStep('preview');
+  }
+
   const footer = (
     <Row gap={12} align="stretch">
       <Button
@@ -40,11 +47,7 @@ export function MessageStep({ composer }: { composer: Composer }): ReactNode {
         variant="secondary"
         onPress={insertFirstName}
       />
-      <Button
-        flex={1}
-        label={t('campaigns.preview.title')}
-        onPress={form.handleSubmit(() => composer.setStep('preview'))}
-      />
+      <Button flex={1} label={t('campaigns.preview.title')} onPress={form.handleSubmit(openPreview)} />
     </Row>
   );
 

@@ -13,6 +13,7 @@ import {
   campaignFormSchema,
   COMPOSER_STEPS,
   exceedsLengthLimits,
+  hasContentChanges,
   type CampaignForm,
   type ComposerStep,
   type InitialDraft,
@@ -47,8 +48,7 @@ export function useComposer(initialDraft: InitialDraft): Composer {
 
   const form = useForm({ resolver: zodResolver(campaignFormSchema), defaultValues: initialDraft.content });
   const content = useWatch({ control: form.control, compute: (values: CampaignContent) => values });
-  const isBlank = content.subject === '' && content.body === '' && content.excludedContactIds.length === 0;
-  const hasChanges = form.formState.isDirty && !isBlank;
+  const hasChanges = hasContentChanges(content, initialDraft.content);
   const draftStorage = useDraftStorage(initialDraft, content, hasChanges);
   const previousStep = COMPOSER_STEPS[COMPOSER_STEPS.indexOf(step) - 1];
 
@@ -88,7 +88,7 @@ export function useComposer(initialDraft: InitialDraft): Composer {
           tone: 'emerald',
           onSelect: () => saveAndLeave(navigate),
         },
-        { label: t('common.keepEditing'), icon: 'create-outline', onSelect: () => setStep('message') },
+        { label: t('common.keepEditing'), icon: 'create-outline', onSelect: () => undefined },
         {
           label: t('campaigns.composer.discard'),
           icon: 'trash-outline',

@@ -6,9 +6,13 @@ const MAIL_DIRECTORY = path.join(__dirname, '../../server/.mail');
 
 /** Returns the source of each message that the dev SMTP server has saved for `agent`, oldest first. */
 export async function readSentMail(agent) {
-  const messages = [];
-  for (const fileName of (await readdir(MAIL_DIRECTORY)).sort())
-    messages.push(await readFile(path.join(MAIL_DIRECTORY, fileName), 'utf8'));
+  // A file name starts with its time of arrival, and the directory keeps the mail of earlier runs.
+  const fileNames = (await readdir(MAIL_DIRECTORY))
+    .filter((fileName) => parseInt(fileName, 10) >= Date.parse(agent.profile.createdAt))
+    .sort();
+  const messages = await Promise.all(
+    fileNames.map((fileName) => readFile(path.join(MAIL_DIRECTORY, fileName), 'utf8')),
+  );
   return messages.filter((message) => message.includes(agent.profile.email));
 }
 
