@@ -59,15 +59,15 @@ export function AudienceStep({ composer, audience }: { composer: Composer; audie
 
   function selectSegment(selectedSegment: Segment): void {
     if (selectedSegment === segment) return;
-    composer.form.setValue('segment', selectedSegment, { shouldDirty: true });
-    composer.form.setValue('excludedContactIds', [], { shouldDirty: true });
+    composer.form.setValue('segment', selectedSegment);
+    composer.form.setValue('excludedContactIds', []);
     setQuery('');
   }
 
   function setRowsChecked(contactIds: string[], isChecked: boolean): void {
     playSelectionHaptic();
     const updatedIds = updateExclusions(excludedContactIds, contactIds, isChecked);
-    composer.form.setValue('excludedContactIds', updatedIds, { shouldDirty: true });
+    composer.form.setValue('excludedContactIds', updatedIds);
   }
 
   const toggleAllAction = {

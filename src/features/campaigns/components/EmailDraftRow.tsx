@@ -17,8 +17,8 @@ export function EmailDraftRow({ form }: { form: CampaignForm }): ReactNode {
 
   function replaceText({ subject = '', body }: { subject?: string; body: string }): void {
     hideToast();
-    form.setValue('subject', subject, { shouldDirty: true, shouldValidate: true });
-    form.setValue('body', body, { shouldDirty: true, shouldValidate: true });
+    form.setValue('subject', subject, { shouldValidate: true });
+    form.setValue('body', body, { shouldValidate: true });
   }
 
   async function openDraftSheet(): Promise<void> {

@@ -29,7 +29,7 @@ export function MessageStep({ composer }: { composer: Composer }): ReactNode {
   function insertFirstName(): void {
     const name = lastFocusedName.current;
     const text = insertFirstNamePlaceholder(form.getValues(name), selections.current.get(name));
-    form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
+    form.setValue(name, text, { shouldValidate: true });
   }
 
   function openPreview(): void {
@@ -87,4 +87,4 @@ export function MessageStep({ composer }: { composer: Composer }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ body: { minHeight: 280 } });
+const styles = StyleSheet.create({ body: { minHeight: 230 } });
