@@ -259,6 +259,9 @@ describe('changes after queuing', () => {
     await agent.deliverCampaign();
 
     expect(server.mailbox.addresses).toEqual([ANNE.email]);
-    expect((await pool.query('SELECT FROM graphile_worker.jobs')).rowCount).toBe(0);
+    // graphile-worker does not await the deletion of a finished job.
+    await expect
+      .poll(() => pool.query('SELECT FROM graphile_worker.jobs'), { timeout: 30_000 })
+      .toMatchObject({ rowCount: 0 });
   });
 });
