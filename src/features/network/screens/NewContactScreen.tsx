@@ -36,8 +36,6 @@ export function NewContactScreen(): ReactNode {
   }
 
   async function createContact(values: ContactFormValues): Promise<boolean> {
-    // A second tap can arrive while the saved form is closing.
-    if (contacts.has(contactId)) return false;
     const duplicate = findDuplicateContact(contacts.values(), values);
     if (duplicate && !(await confirmDuplicate(duplicate.name))) return false;
     if (!(await submitMutations(buildCreateContactRequests(contactId, values, today)))) return false;

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -44,12 +44,17 @@ export function ContactForm({
   });
   const { isDirty, dirtyFields } = formState;
   const leaveScreen = useDiscardGuard(isDirty);
+  const [isSaved, setIsSaved] = useState(false);
   const hasIdentityChanged = dirtyFields.name || dirtyFields.phoneE164 || dirtyFields.email;
 
   async function saveContact(values: ContactFormValues): Promise<void> {
+    // A second tap can arrive while the saved form is closing.
+    if (isSaved) return;
     // The referrer can be deleted on another device while the form is open.
     const referrer = findRecord(contacts, values.referrer?.id);
-    if (await onSave({ ...values, referrer })) leaveScreen();
+    if (!(await onSave({ ...values, referrer }))) return;
+    setIsSaved(true);
+    leaveScreen();
   }
 
   return (

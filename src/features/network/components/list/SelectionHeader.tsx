@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/Header';
+import { Column } from '@/components/Layout';
 import { TextLink } from '@/components/TextLink';
+import { TYPOGRAPHY } from '@/theme/tokens';
 import type { Contact } from '@domain/records';
+
+/** Both headers have this height, so that the list does not move when a selection starts. */
+const TAB_TITLE_HEIGHT = TYPOGRAPHY.title.lineHeight + TYPOGRAPHY.caption.lineHeight;
 
 interface SelectionHeaderProps {
   selectedContacts: readonly Contact[];
@@ -29,12 +34,14 @@ export function SelectionHeader({
       title={count === 0 ? t('network.selection.emptyTitle') : t('network.selection.title', { count })}
       onBack={onClose}
     >
-      {listedIds.length > 0 && (
-        <TextLink
-          label={t(areAllSelected ? 'network.selection.deselectAll' : 'network.selection.selectAll')}
-          onPress={() => onSelectedChange(listedIds, !areAllSelected)}
-        />
-      )}
+      <Column justify="center" style={{ minHeight: TAB_TITLE_HEIGHT }}>
+        {listedIds.length > 0 && (
+          <TextLink
+            label={t(areAllSelected ? 'network.selection.deselectAll' : 'network.selection.selectAll')}
+            onPress={() => onSelectedChange(listedIds, !areAllSelected)}
+          />
+        )}
+      </Column>
     </Header>
   );
 }

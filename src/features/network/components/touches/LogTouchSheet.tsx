@@ -55,17 +55,17 @@ export function LogTouchSheet({ contact, onClose }: LogTouchSheetProps): ReactNo
         subtitle={contact.name}
         leading={<ContactAvatar contact={contact} size={52} />}
       />
-      <TouchFields control={control} />
-      {hasReminders(contact) && (
-        <DateField
-          label={t('network.touch.nextDue')}
-          hint={t('network.touch.nextDueHint')}
-          value={dueDate}
-          minDate={today}
-          onChange={setCustomDueDate}
-          onClear={customDueDate === null ? undefined : () => setCustomDueDate(null)}
-        />
-      )}
+      <TouchFields control={control}>
+        {hasReminders(contact) && (
+          <DateField
+            label={t('network.touch.nextDue')}
+            value={dueDate}
+            minDate={today}
+            onChange={setCustomDueDate}
+            onClear={customDueDate === null ? undefined : () => setCustomDueDate(null)}
+          />
+        )}
+      </TouchFields>
       <Button icon="checkmark" label={t('network.touch.save')} onPress={handleSubmit(logTouch)} />
     </>
   );
