@@ -148,7 +148,7 @@ export const network = {
       refused: 'Refused',
     },
     consentDated: 'Consent · {{date}}',
-    introductions: 'Introductions',
+    introductions: 'People they introduced',
     showMore: 'Show more',
     addProperty: 'Add a property',
     addBuyer: 'Add as a buyer',

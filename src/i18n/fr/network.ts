@@ -151,7 +151,7 @@ export const network: typeof english = {
       refused: 'Refusé',
     },
     consentDated: 'Consentement · {{date}}',
-    introductions: 'Recommandations',
+    introductions: 'Ses recommandations',
     showMore: 'Afficher plus',
     addProperty: 'Ajouter un bien',
     addBuyer: 'Ajouter comme acquéreur',
@@ -163,7 +163,7 @@ export const network: typeof english = {
     touchCount_other: '{{count}} échanges',
     showAll: 'Afficher les {{count}}',
     emptyTitle: 'Aucun échange noté',
-    emptyMessage: 'Notez chaque appel, message ou rendez-vous pour toujours savoir où vous en étiez.',
+    emptyMessage: 'Notez chaque échange pour toujours savoir où vous en étiez.',
     unknownChannel: 'Échange',
   },
   touch: {

@@ -43,7 +43,7 @@ function ActionTile({ label, icon, isPrimary, unavailableReason, onPress }: Acti
       style={[styles.tile, getButtonSurfaceStyle(theme, variant, isDisabled)]}
     >
       <Icon name={icon} size={22} color={variant === 'secondary' && !isDisabled ? 'primary' : color} />
-      <Text variant="label" color={color} align="center" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="badge" color={color} align="center" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 3,
     minHeight: 64,
-    paddingHorizontal: 1,
+    paddingHorizontal: 3,
     paddingVertical: 8,
     borderRadius: RADII.button,
   },

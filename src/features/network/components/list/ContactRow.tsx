@@ -11,6 +11,8 @@ import { useToday } from '@/utils/clock';
 import type { Contact } from '@domain/records';
 import { openContact } from '../../contactRoutes';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface DueStatus {
   label: string;
   /** Null for a future date, which needs no badge. */
@@ -67,7 +69,7 @@ export const ContactRow = memo(function ContactRow({
       aria-checked={isSelected}
       label={[contact.name, segmentText, lastTouchText, dueStatus.label].join(', ')}
       title={contact.name}
-      caption={`${segmentText} · ${lastTouchText}`}
+      caption={`${segmentText} · ${lastTouchText.replaceAll(' ', NO_BREAK_SPACE)}`}
       leading={<ContactAvatar contact={contact} />}
       trailing={isSelecting ? <CheckCircle isChecked={isSelected} /> : <DueStatusLabel {...dueStatus} />}
       onPress={isSelecting ? toggleSelection : () => openContact(contact.id)}
