@@ -9,7 +9,7 @@ export default defineConfig(
   typescript.configs.strict,
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
   {
-    files: ['{src,dev,scripts}/**/*.ts'],
+    files: ['{src,dev,scripts,benchmark}/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

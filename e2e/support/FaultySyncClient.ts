@@ -4,7 +4,7 @@ import { createSyncApi } from '../../src/api/syncApi';
 import { MutationRejectedError } from '../../src/sync/replay';
 import { SyncEngine } from '../../src/sync/SyncEngine';
 import { StorageError, UserStorage } from '../../src/sync/UserStorage';
-import { MemoryStorage } from '../../test/support/MemoryStorage';
+import { MemoryStorage } from '../../dev/fakes/MemoryStorage';
 import { signInAgent } from './agents';
 import { API_URL } from './environment';
 

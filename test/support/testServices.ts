@@ -6,7 +6,7 @@ import { FakePush } from '../../dev/fakes/FakePush';
 import { FakeReminders } from '../../dev/fakes/FakeReminders';
 import { FakeSharing } from '../../dev/fakes/FakeSharing';
 import { createFakeTokenStorage } from '../../dev/fakes/fakeTokenStorage';
-import { MemoryStorage } from './MemoryStorage';
+import { MemoryStorage } from '../../dev/fakes/MemoryStorage';
 
 function createFakeConnectivity() {
   const listeners = new Set();

@@ -10,7 +10,7 @@ import {
   TEST_OWNER_ID,
 } from '../support/factories';
 import { FakeApi } from '../support/FakeApi';
-import { MemoryStorage } from '../support/MemoryStorage';
+import { MemoryStorage } from '../../dev/fakes/MemoryStorage';
 
 /** Returns an engine that has run its first cycle. `restartEngine` starts another on the same storage. */
 export async function startEngine(records = createTestRecords()) {

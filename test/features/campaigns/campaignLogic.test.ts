@@ -12,7 +12,7 @@ import {
 } from '@/features/campaigns/recipientLists';
 import { UserStorage } from '@/sync/UserStorage';
 import { createTestContact, TEST_TIME } from '../../support/factories';
-import { MemoryStorage } from '../../support/MemoryStorage';
+import { MemoryStorage } from '../../../dev/fakes/MemoryStorage';
 
 const localDraft = {
   id: 'a',

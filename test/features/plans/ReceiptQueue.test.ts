@@ -2,7 +2,7 @@ import { ReceiptQueue } from '@/features/plans/ReceiptQueue';
 import { UserStorage } from '@/sync/UserStorage';
 import { createTestProfile } from '../../support/factories';
 import { createApiError } from '../../support/FakeApi';
-import { MemoryStorage } from '../../support/MemoryStorage';
+import { MemoryStorage } from '../../../dev/fakes/MemoryStorage';
 
 const PURCHASE = { transactionId: 'transaction-1', receipt: 'receipt-1' };
 
