@@ -1,7 +1,8 @@
 import { getNameKey } from '@/features/contacts/contactSearch';
+import { createTextMatcher } from '@/utils/textSearch';
 import type { Buyer, Contact } from '@domain/records';
 import type { Records } from '@domain/recordSet';
-import { compareStrings, normalizeText } from '@domain/text';
+import { compareStrings } from '@domain/text';
 
 export interface BuyerSummary {
   buyer: Buyer;
@@ -28,9 +29,6 @@ export function selectBuyerSummaries(
 
 /** Searches the name and the city, ignoring case, accents and word order. */
 export function searchBuyerSummaries(summaries: readonly BuyerSummary[], query: string): BuyerSummary[] {
-  const words = normalizeText(query).split(' ');
-  return summaries.filter(({ buyer, contact }) => {
-    const searchText = `${getNameKey(contact)} ${normalizeText(buyer.city ?? '')}`;
-    return words.every((word) => searchText.includes(word));
-  });
+  const isMatch = createTextMatcher(query);
+  return summaries.filter(({ buyer, contact }) => isMatch(`${contact.name} ${buyer.city ?? ''}`));
 }

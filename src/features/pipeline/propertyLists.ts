@@ -1,7 +1,11 @@
+import { createTextMatcher } from '@/utils/textSearch';
 import type { CalendarDate } from '@domain/dates';
 import { STAGES, type Property, type Stage } from '@domain/records';
 import { findRecord, type Records } from '@domain/recordSet';
-import { compareStrings, normalizeText } from '@domain/text';
+import { compareStrings } from '@domain/text';
+
+/** The stages from prospect to sold, in order. */
+export const FUNNEL_STAGES: readonly Stage[] = STAGES.filter((stage) => stage !== 'lost');
 
 function compareProperties(left: Property, right: Property): number {
   return (
@@ -39,9 +43,8 @@ export function searchProperties(
   contacts: Records['contacts'],
   query: string,
 ): Property[] {
-  const words = normalizeText(query).split(' ');
-  return properties.filter(({ title, city, sellerId }) => {
-    const searchText = normalizeText([title, city, findRecord(contacts, sellerId)?.name].join(' '));
-    return words.every((word) => searchText.includes(word));
-  });
+  const isMatch = createTextMatcher(query);
+  return properties.filter(({ title, city, sellerId }) =>
+    isMatch([title, city, findRecord(contacts, sellerId)?.name].join(' ')),
+  );
 }

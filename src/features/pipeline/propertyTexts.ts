@@ -1,8 +1,24 @@
 import { t } from 'i18next';
+import type { ChipOption } from '@/components/Chips';
 import { getFormatters } from '@/i18n/formatters';
 import { getLocalDate } from '@/utils/localDates';
 import { countDaysBetween, type CalendarDate } from '@domain/dates';
-import { STAGES, type Property, type PropertyDetails } from '@domain/records';
+import {
+  PROPERTY_TYPES,
+  STAGES,
+  type Property,
+  type PropertyDetails,
+  type PropertyType,
+} from '@domain/records';
+import { PROPERTY_TYPE_ICONS } from './appearance';
+
+export function getPropertyTypeOptions(): ChipOption<PropertyType>[] {
+  return PROPERTY_TYPES.map((type) => ({
+    value: type,
+    label: t(`terms.propertyType.${type}`),
+    icon: PROPERTY_TYPE_ICONS[type],
+  }));
+}
 
 /** Such as `Flat · 3 rooms · Lyon`. */
 export function describeProperty({ type, rooms, city }: PropertyDetails): string {

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { composeCheckInMessage, composeGreeting, getDefaultTone } from '@/features/tasks/messages';
 import type { DueTask } from '@domain/dueTasks';
 import type { Contact, Property, Task } from '@domain/records';
-import { findRecord, type Records } from '@domain/recordSet';
+import { filterByField, findRecord, type Records } from '@domain/recordSet';
 import {
   isStepTitle,
   type PostSaleStepTitle,
@@ -37,7 +37,8 @@ function composeFollowUpMessage({ stage, title }: Property, contact: Contact): s
 function getStepAddress({ propertyId, sequenceId }: Task, records: Records): string {
   const property = findRecord(records.properties, propertyId);
   if (property) return property.title;
-  return [...records.leads.values()].find((lead) => lead.sequenceId === sequenceId)?.listingText ?? '';
+  if (sequenceId === null) return '';
+  return filterByField(records.leads, 'sequenceId', sequenceId)[0]?.listingText ?? '';
 }
 
 export function composeStepMessage(step: Task, contact: Contact, records: Records): string {

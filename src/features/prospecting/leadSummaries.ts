@@ -1,11 +1,13 @@
 import { searchContacts } from '@/features/contacts/contactSearch';
 import { selectCurrentSteps } from '@/features/pipeline/sequenceSteps';
+import { createTextMatcher } from '@/utils/textSearch';
 import { countDaysBetween, type CalendarDate } from '@domain/dates';
 import { getLeadStatus, type LeadStatus } from '@domain/leads';
 import { LIMITS } from '@domain/limits';
 import type { Contact, Lead, Task } from '@domain/records';
 import type { Records } from '@domain/recordSet';
-import { compareStrings, normalizeText } from '@domain/text';
+import { selectSequenceTasks } from '@domain/sequences';
+import { compareStrings } from '@domain/text';
 
 /** A lead joined with its contact and its sequence. */
 export interface LeadSummary extends Lead {
@@ -24,12 +26,12 @@ type LeadSources = Pick<Records, 'leads' | 'contacts' | 'sequences' | 'tasks'>;
 export function summarizeLead(
   records: LeadSources,
   lead: Lead,
-  steps: Task[],
   today: CalendarDate,
 ): LeadSummary | undefined {
   const contact = records.contacts.get(lead.contactId);
   const sequence = records.sequences.get(lead.sequenceId);
   if (!contact || !sequence) return undefined;
+  const steps = selectSequenceTasks(records, sequence.id);
   return {
     ...lead,
     contact,
@@ -38,20 +40,6 @@ export function summarizeLead(
     steps,
     currentStep: contact.consentStatus === 'refused' ? undefined : selectCurrentSteps(steps, today)[0],
   };
-}
-
-function groupStepsBySequence(tasks: Records['tasks']): Map<string | null, Task[]> {
-  const stepsBySequence = new Map<string | null, Task[]>();
-  for (const task of tasks.values()) {
-    if (task.kind !== 'prospecting') continue;
-    const steps = stepsBySequence.get(task.sequenceId) ?? [];
-    steps.push(task);
-    stepsBySequence.set(task.sequenceId, steps);
-  }
-  for (const steps of stepsBySequence.values()) {
-    steps.sort((left, right) => compareStrings(left.scheduledAt, right.scheduledAt));
-  }
-  return stepsBySequence;
 }
 
 function compareLeads(left: LeadSummary, right: LeadSummary): number {
@@ -64,9 +52,8 @@ function compareLeads(left: LeadSummary, right: LeadSummary): number {
 
 /** Returns every lead, by the due date of its current step and then newest first. */
 export function selectLeadSummaries(records: LeadSources, today: CalendarDate): LeadSummary[] {
-  const stepsBySequence = groupStepsBySequence(records.tasks);
   return [...records.leads.values()]
-    .flatMap((lead) => summarizeLead(records, lead, stepsBySequence.get(lead.sequenceId) ?? [], today) ?? [])
+    .flatMap((lead) => summarizeLead(records, lead, today) ?? [])
     .sort(compareLeads);
 }
 
@@ -82,10 +69,8 @@ export function isLeadDue({ currentStep }: LeadSummary, today: CalendarDate): bo
 export function searchLeads(leads: readonly LeadSummary[], query: string): LeadSummary[] {
   const contacts = leads.map((lead) => lead.contact);
   const matchingContacts = new Set(searchContacts(contacts, query));
-  const words = normalizeText(query).split(' ');
-  return leads.filter(({ contact, listingText }) => {
-    if (matchingContacts.has(contact)) return true;
-    const searchText = normalizeText(`${contact.name} ${listingText}`);
-    return words.every((word) => searchText.includes(word));
-  });
+  const isMatch = createTextMatcher(query);
+  return leads.filter(
+    ({ contact, listingText }) => matchingContacts.has(contact) || isMatch(`${contact.name} ${listingText}`),
+  );
 }

@@ -1,12 +1,12 @@
+import { FUNNEL_STAGES } from '@/features/pipeline/propertyLists';
 import { countDaysBetween } from '@domain/dates';
 import { getLeadStatus, type LeadStatus } from '@domain/leads';
 import { isOpenStage } from '@domain/pipeline';
 import { isInRange, selectSalesInRange, type DateRange } from '@domain/propertyMilestones';
-import { STAGES, type Property, type Stage } from '@domain/records';
+import type { Property, Stage } from '@domain/records';
 import type { Records } from '@domain/recordSet';
 
 const DAYS_PER_YEAR = 365;
-const FUNNEL_STAGES: readonly Stage[] = STAGES.filter((stage) => stage !== 'lost');
 
 export interface CommissionStats {
   earnedAmount: number;

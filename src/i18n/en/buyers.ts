@@ -85,7 +85,7 @@ export const buyers = {
     budgetUnder: '{{amount}} under the minimum',
     cityMissed: 'In {{city}}',
     typeMissed: { flat: 'Not a flat', house: 'Not a house', land: 'Not land', other: 'Another type' },
-    roomsMissed_zero: 'No rooms',
+    roomsMissed_zero: 'No rooms listed',
     roomsMissed_one: 'Only {{count}} room',
     roomsMissed_other: 'Only {{count}} rooms',
     blank: {

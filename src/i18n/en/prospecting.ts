@@ -65,6 +65,7 @@ export const prospecting = {
   conversion: {
     action: 'Convert to mandate',
     toast: 'Mandate added to your pipeline.',
+    alreadyConverted: 'This lead was already converted. Here is its mandate.',
   },
   closure: {
     action: 'Close lead',

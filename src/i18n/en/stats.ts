@@ -35,7 +35,6 @@ export const stats = {
     rate: '{{percent}} converted',
     subtitle_one: '{{count}} private seller started or converted in this period',
     subtitle_other: '{{count}} private sellers started or converted in this period',
-    status: { active: 'In progress', converted: 'Converted', closed: 'Closed' },
   },
   referrers: {
     title: 'Your best introducers',

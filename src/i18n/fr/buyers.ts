@@ -21,7 +21,7 @@ export const buyers: typeof english = {
     search: 'Rechercher un nom ou une ville',
     emptyTitle: 'Sachez qui appeler pour chaque bien',
     emptyMessage: 'Notez ce que cherche un acquéreur et voyez aussitôt les biens qui lui correspondent.',
-    emptyAction: 'Ajouter mon premier acquéreur',
+    emptyAction: 'Ajouter votre premier acquéreur',
     showArchived_one: 'Afficher {{count}} recherche archivée',
     showArchived_other: 'Afficher {{count}} recherches archivées',
     hideArchived: 'Masquer les archives',
@@ -91,7 +91,7 @@ export const buyers: typeof english = {
       land: 'Pas un terrain',
       other: 'Type différent',
     },
-    roomsMissed_zero: 'Aucune pièce',
+    roomsMissed_zero: 'Pièces non renseignées',
     roomsMissed_one: '{{count}} seule pièce',
     roomsMissed_other: 'Seulement {{count}} pièces',
     blank: {

@@ -71,6 +71,7 @@ export const prospecting: typeof english = {
   conversion: {
     action: 'Passer en mandat',
     toast: 'Mandat ajouté à votre pipeline.',
+    alreadyConverted: 'Cette pige était déjà passée en mandat. Le voici.',
   },
   closure: {
     action: 'Classer',

@@ -37,7 +37,6 @@ export const stats: typeof english = {
     rate: '{{percent}} de conversion',
     subtitle_one: '{{count}} pige lancée ou convertie sur la période',
     subtitle_other: '{{count}} piges lancées ou converties sur la période',
-    status: { active: 'En cours', converted: 'Converties', closed: 'Clôturées' },
   },
   referrers: {
     title: 'Vos meilleurs prescripteurs',

@@ -125,6 +125,17 @@ describe('detail', () => {
     },
   );
 
+  it('restores a deleted buyer on Undo', async () => {
+    const app = await renderWithBuyer('/buyers/buyer');
+    await pressControl('More actions');
+    await pressControl('Delete buyer');
+    await pressControl('Delete');
+
+    await pressControl('Undo');
+
+    expect(app.getRecords('buyers')).toMatchObject([{ id: 'buyer' }]);
+  });
+
   it('says when the buyer no longer exists', async () => {
     await renderApp({ path: '/buyers/deleted' });
 

@@ -168,6 +168,41 @@ it('opens the Paywall from Move stage on the free plan', async () => {
   expect(app.getPath()).toMatch(/^\/paywall\?.*reason=pipeline/);
 });
 
+it('closes the sale sheet over the Paywall when the plan ends while it is open', async () => {
+  const app = await renderApp({
+    path: PROPERTY_PATH,
+    records: overrideProfile(createPropertyRecords(), { proUntil: '2027-01-08T09:00:30.000Z' }),
+  });
+  await moveToStage('Sold');
+  await advanceTime(60_000);
+
+  await pressControl('Confirm sale');
+
+  expect(app.getPath()).toMatch(/^\/paywall/);
+  expect(screen.queryByText('Confirm sale')).toBeNull();
+});
+
+it('offers no post-sale action before a future sale is signed', async () => {
+  await renderApp({ path: PROPERTY_PATH, records: createSaleRecords('2027-01-09') });
+
+  expect(screen.getByText('Ask how it went')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'WhatsApp' })).toBeNull();
+});
+
+it('offers the day-7 message from the day of the sale', async () => {
+  await renderApp({ path: PROPERTY_PATH, records: createSaleRecords('2027-01-08') });
+
+  expect(screen.getByRole('button', { name: 'WhatsApp' })).toBeEnabled();
+});
+
+it('fills in a suggested city', async () => {
+  await renderApp({ path: '/properties/new', records: createPropertyRecords() });
+
+  await pressControl('Lyon');
+
+  expect(screen.getByLabelText('City')).toHaveDisplayValue('Lyon');
+});
+
 it('links a contact to their property', async () => {
   const app = await renderApp({ path: `/contacts/${CONTACT_ID}`, records: createPropertyRecords() });
 

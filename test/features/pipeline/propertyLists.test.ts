@@ -36,6 +36,12 @@ it('opens on the first stage with a property when nothing is due', () => {
   expect(getInitialStage(properties, TEST_DATE)).toBe('valuation');
 });
 
+it.each(['tete dor', "tete d'or"])('finds a title with an apostrophe for %p', (query) => {
+  const { properties, contacts } = createPropertyRecords({ title: 'Rue Tête-d’Or' });
+
+  expect(searchProperties([...properties.values()], contacts, query)).toHaveLength(1);
+});
+
 it.each([
   ['ecully', 1],
   ['blanc DUGUESCLIN', 1],

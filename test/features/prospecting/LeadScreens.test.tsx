@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createTestContact, createTestRecords } from '../../support/factories';
+import { createTestContact, createTestMutation, createTestRecords } from '../../support/factories';
 import { fillField, pressControl, renderApp } from '../../support/renderApp';
-import { createLeadRecords, LEAD_ID, overrideProfile } from '../pipeline/sellerRecords';
+import { createLeadRecords, LEAD_ID, overrideProfile, PROPERTY_ID } from '../pipeline/sellerRecords';
 
 const LEAD_PATH = `/leads/${LEAD_ID}`;
 const CONSENT_NOTICE = 'Sales calls and messages need prior agreement. A letter does not.';
@@ -109,6 +109,20 @@ it('converts a lead that is listed as closed after day 90', async () => {
   expect(app.getRecords('properties')).toMatchObject([
     { title: '12 rue du Mail', city: 'Lyon', price: 228_000, stage: 'mandate' },
   ]);
+});
+
+it('opens the existing mandate when another device converts the lead first', async () => {
+  const records = createLeadRecords({ listingText: '12 rue du Mail, Lyon' });
+  const app = await renderApp({ path: `${LEAD_PATH}/convert`, records });
+  const details = { title: 'Rue du Mail', city: 'Lyon', type: 'flat', rooms: 2, price: 220_000 };
+  app.api.applyMutation(
+    createTestMutation('lead.convert', { id: LEAD_ID, propertyId: PROPERTY_ID, ...details }),
+  );
+  await app.setAppState('active');
+
+  await pressControl('Save property');
+
+  expect(app.getPath()).toBe(`/properties/${PROPERTY_ID}`);
 });
 
 it('keeps the contact of a deleted lead', async () => {

@@ -86,22 +86,30 @@ describe.each([
   {
     period: 'fourWeeks',
     startDate: '2026-12-14',
-    earned: 6_000,
-    target: 2_600,
-    touches: 6,
-    mandates: 1,
-    sales: 1,
+    earnedAmount: 6_000,
+    targetAmount: 2_600,
+    touchCount: 6,
+    mandateCount: 1,
+    saleCount: 1,
   },
   {
     period: 'twelveWeeks',
     startDate: '2026-10-19',
-    earned: 10_000,
-    target: 8_200,
-    touches: 7,
-    mandates: 2,
-    sales: 2,
+    earnedAmount: 10_000,
+    targetAmount: 8_200,
+    touchCount: 7,
+    mandateCount: 2,
+    saleCount: 2,
   },
-  { period: 'year', startDate: '2027-01-01', earned: 6_000, target: 800, touches: 4, mandates: 0, sales: 1 },
+  {
+    period: 'year',
+    startDate: '2027-01-01',
+    earnedAmount: 6_000,
+    targetAmount: 800,
+    touchCount: 4,
+    mandateCount: 0,
+    saleCount: 1,
+  },
 ])('period $period', ({ period, ...expected }) => {
   const stats = calculateStats(records, period, TEST_DATE);
 
@@ -110,23 +118,23 @@ describe.each([
   });
 
   it('sums the commission of its sales', () => {
-    expect(stats.commission.earnedAmount).toBe(expected.earned);
+    expect(stats.commission.earnedAmount).toBe(expected.earnedAmount);
   });
 
   it('prorates the yearly target by its days', () => {
-    expect(stats.commission.targetAmount).toBe(expected.target);
+    expect(stats.commission.targetAmount).toBe(expected.targetAmount);
   });
 
   it('counts its touches', () => {
-    expect(stats.touchCount).toBe(expected.touches);
+    expect(stats.touchCount).toBe(expected.touchCount);
   });
 
   it('counts its mandates', () => {
-    expect(stats.mandateCount).toBe(expected.mandates);
+    expect(stats.mandateCount).toBe(expected.mandateCount);
   });
 
   it('counts its sales', () => {
-    expect(stats.saleCount).toBe(expected.sales);
+    expect(stats.saleCount).toBe(expected.saleCount);
   });
 });
 

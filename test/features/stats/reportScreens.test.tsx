@@ -96,6 +96,17 @@ describe('Stats', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it('opens the Paywall instead of the lead form after a downgrade', async () => {
+    const app = await renderApp({
+      path: '/stats',
+      records: createTestRecords({ properties: [createTestProperty()] }, FREE_PLAN),
+    });
+
+    await pressControl(/^Add a private seller/);
+
+    expect(app.getPath()).toBe('/paywall?reason=stats');
+  });
+
   it('replaces a chart without data with the action that fills it', async () => {
     await renderApp({ path: '/stats' });
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/Card';
 import { Column } from '@/components/Layout';
@@ -31,8 +31,7 @@ function BuyerRow({ buyer }: { buyer: Buyer }): ReactNode {
 
 export function ContactBuyerSection({ contactId }: { contactId: string }): ReactNode {
   const { t } = useTranslation();
-  const buyers = useCollection('buyers');
-  const contactBuyers = useMemo(() => filterByField(buyers, 'contactId', contactId), [buyers, contactId]);
+  const contactBuyers = filterByField(useCollection('buyers'), 'contactId', contactId);
   if (contactBuyers.length === 0) return null;
   return (
     <Column gap={SPACING.cardGap}>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { formatAmountInput } from '@/components/forms/fieldSchemas';
 import { FormChipField, FormTextField } from '@/components/forms/FormFields';
 import { Column, Row } from '@/components/Layout';
-import { FINANCING_STATUSES, PROPERTY_TYPES, URGENCIES } from '@domain/records';
+import { getPropertyTypeOptions } from '@/features/pipeline/propertyTexts';
+import { FINANCING_STATUSES, URGENCIES } from '@domain/records';
 import type { BuyerFormOutput, BuyerFormValues } from '../buyerFormSchema';
 import { CitySuggestions } from './CitySuggestions';
 
@@ -75,7 +76,7 @@ export function CriteriaFields({
         name="type"
         label={t('buyers.form.type')}
         isOptional
-        options={PROPERTY_TYPES.map((value) => ({ value, label: t(`terms.propertyType.${value}`) }))}
+        options={getPropertyTypeOptions()}
       />
       <FormChipField
         control={control}

@@ -9,8 +9,8 @@ import { SPACING } from '@/theme/tokens';
 export function ListBanners({ children }: { children?: ReactNode }): ReactNode {
   return (
     <Column gap={SPACING.cardGap}>
-      <OfflineBanner />
       <ReadOnlyBanner module="buyers" />
+      <OfflineBanner />
       {children}
       {/* Adds one gap below the banners, and none when there is no banner. */}
       <View />

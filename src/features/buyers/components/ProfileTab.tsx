@@ -33,7 +33,7 @@ function ArchivedBanner({ buyer }: { buyer: Buyer }): ReactNode {
   const { formatDate } = useFormatters();
   const toggleArchive = useToggleArchive(buyer);
   if (buyer.archivedAt === null) return null;
-  const date = formatDate(getLocalDate(new Date(buyer.archivedAt)), 'long');
+  const date = formatDate(getLocalDate(buyer.archivedAt), 'long');
   return (
     <Banner
       icon="archive-outline"
@@ -54,8 +54,8 @@ export function ProfileTab({ buyer, contact, onEdit }: ProfileTabProps): ReactNo
   const improvements = buyer.archivedAt === null ? listScoreImprovements(buyer) : [];
   return (
     <>
-      <OfflineBanner />
       <ReadOnlyBanner module="buyers" />
+      <OfflineBanner />
       <ArchivedBanner buyer={buyer} />
       <ScoreHero buyer={buyer} />
       <BuyerContactCard contact={contact} />

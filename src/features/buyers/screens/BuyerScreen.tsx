@@ -1,20 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { confirmAction } from '@/components/sheets/confirmAction';
 import { openMenu, type MenuItem } from '@/components/sheets/openMenu';
 import { MissingRecordScreen } from '@/components/States';
 import type { PressHandler } from '@/components/Touchable';
+import { useDeletableRecord } from '@/features/pipeline/hooks/useDeletableRecord';
 import { useProGuard } from '@/features/plans/hooks/useEntitlements';
-import { useSubmitMutations } from '@/features/sync/hooks/useSubmitMutations';
 import { useRecordsSelector } from '@/sync/hooks';
 import { SPACING } from '@/theme/tokens';
-import { goBack } from '@/utils/navigation';
 import type { Buyer, Contact } from '@domain/records';
 import { findRecord } from '@domain/recordSet';
 import { describeSearch } from '../buyerTexts';
@@ -37,7 +35,7 @@ function BuyerDetail({ buyer, contact, tab, onDelete }: BuyerDetailProps): React
   const { matches, activeMatchCount } = useBuyerMatches(buyer);
   const editBuyer = requirePro(() => router.navigate(`/buyers/${buyer.id}/edit`));
 
-  function openActions(): Promise<void> {
+  function openActionMenu(): Promise<void> {
     const archiveItem: MenuItem =
       buyer.archivedAt === null
         ? {
@@ -60,7 +58,7 @@ function BuyerDetail({ buyer, contact, tab, onDelete }: BuyerDetailProps): React
     <>
       <Header title={contact.name} subtitle={describeSearch({ ...buyer, roomsMin: null })}>
         <IconButton icon="create-outline" label={t('common.edit')} onPress={editBuyer} />
-        <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openActions} />
+        <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openActionMenu} />
       </Header>
       <View style={styles.tabs}>
         <SegmentedControl
@@ -89,24 +87,17 @@ function BuyerDetail({ buyer, contact, tab, onDelete }: BuyerDetailProps): React
 export function BuyerScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
-  const submitMutations = useSubmitMutations();
-  // Keeps the screen's content during the transition that follows a deletion.
-  const [deletedBuyer, setDeletedBuyer] = useState<Buyer>();
-  const buyer = useRecordsSelector((records) => records.buyers.get(id)) ?? deletedBuyer;
+  const [buyer, deleteRecord] = useDeletableRecord(useRecordsSelector((records) => records.buyers.get(id)));
   const contact = useRecordsSelector((records) => findRecord(records.contacts, buyer?.contactId));
 
-  async function deleteBuyer(name: string): Promise<void> {
-    const isConfirmed = await confirmAction({
+  function deleteBuyer(name: string): Promise<void> {
+    return deleteRecord({
+      request: { type: 'buyer.delete', input: { id } },
       title: t('buyers.detail.deleteTitle'),
       message: t('buyers.detail.deleteMessage', { name }),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
+      undoMessage: t('buyers.detail.deletedToast'),
     });
-    if (!isConfirmed) return;
-    setDeletedBuyer(buyer);
-    const message = t('buyers.detail.deletedToast');
-    if (await submitMutations([{ type: 'buyer.delete', input: { id } }], { message })) goBack();
-    else setDeletedBuyer(undefined);
   }
 
   if (!buyer || !contact) return <MissingRecordScreen title={t('buyers.missingTitle')} />;

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/States';
 import { LockedModule } from '@/features/plans/components/LockedModule';
 import { useEntitlements, useProGuard } from '@/features/plans/hooks/useEntitlements';
 import { OfflineBanner } from '@/features/sync/components/SyncBanners';
+import { useSyncRefreshControl } from '@/features/sync/hooks/useSyncRefreshControl';
 import { useCollection } from '@/sync/hooks';
 import { filterByField } from '@domain/recordSet';
 import { BuyerList } from '../components/BuyerList';
@@ -18,6 +19,7 @@ export function BuyersScreen(): ReactNode {
   const buyers = useCollection('buyers');
   const { hasProAccess } = useEntitlements();
   const requirePro = useProGuard('buyers');
+  const refreshControl = useSyncRefreshControl();
   const title = t('common.tabs.buyers');
   const hasBuyers = buyers.size > 0;
 
@@ -38,10 +40,10 @@ export function BuyersScreen(): ReactNode {
 
   if (!hasBuyers)
     return (
-      <Screen hasTabBar header={header}>
+      <Screen hasTabBar header={header} refreshControl={refreshControl}>
         <OfflineBanner />
         <EmptyState icon="key" title={t('buyers.list.emptyTitle')} message={t('buyers.list.emptyMessage')}>
-          <Button label={t('buyers.list.emptyAction')} onPress={addBuyer} />
+          <Button icon="add" label={t('buyers.list.emptyAction')} onPress={addBuyer} />
         </EmptyState>
       </Screen>
     );

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { formatAmountInput } from '@/components/forms/fieldSchemas';
@@ -9,16 +9,18 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Header } from '@/components/Header';
 import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { CitySuggestions } from '@/features/buyers/components/CitySuggestions';
 import { FormContactField } from '@/features/contacts/components/FormContactField';
 import { ReadOnlyBanner } from '@/features/plans/components/ReadOnlyBanner';
-import { PROPERTY_TYPES, type Property } from '@domain/records';
-import { PROPERTY_TYPE_ICONS } from '../appearance';
+import { useProGuard } from '@/features/plans/hooks/useEntitlements';
+import type { Property } from '@domain/records';
 import {
   buildPropertyFormInput,
   OPEN_STAGES,
   propertyFormSchema,
   type PropertyFormOutput,
 } from '../propertyFormSchema';
+import { getPropertyTypeOptions } from '../propertyTexts';
 
 interface PropertyFormProps {
   title: string;
@@ -42,10 +44,12 @@ export function PropertyForm({
   navigateAfterSave,
 }: PropertyFormProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const requirePro = useProGuard('pipeline');
+  const { control, handleSubmit, setFocus, setValue, formState } = useForm({
     resolver: zodResolver(propertyFormSchema),
     defaultValues: buildPropertyFormInput(initialProperty),
   });
+  const typedCity = useWatch({ control, name: 'city' });
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
   async function saveProperty(output: PropertyFormOutput): Promise<void> {
@@ -55,7 +59,7 @@ export function PropertyForm({
   return (
     <Screen
       header={<Header variant="close" title={title} subtitle={subtitle} />}
-      footer={<Button label={t('pipeline.form.save')} onPress={handleSubmit(saveProperty)} />}
+      footer={<Button label={t('pipeline.form.save')} onPress={requirePro(handleSubmit(saveProperty))} />}
     >
       <Column gap={16}>
         <ReadOnlyBanner module="pipeline" />
@@ -67,22 +71,24 @@ export function PropertyForm({
           autoCorrect={false}
           onNext={() => setFocus('city')}
         />
-        <FormTextField
-          control={control}
-          name="city"
-          kind="name"
-          label={t('pipeline.form.city')}
-          onNext={() => setFocus('rooms')}
-        />
+        <Column gap={8}>
+          <FormTextField
+            control={control}
+            name="city"
+            kind="name"
+            label={t('pipeline.form.city')}
+            onNext={() => setFocus('rooms')}
+          />
+          <CitySuggestions
+            typedText={typedCity}
+            onSelect={(city) => setValue('city', city, { shouldDirty: true, shouldValidate: true })}
+          />
+        </Column>
         <FormChipField
           control={control}
           name="type"
           label={t('pipeline.form.type')}
-          options={PROPERTY_TYPES.map((type) => ({
-            value: type,
-            label: t(`terms.propertyType.${type}`),
-            icon: PROPERTY_TYPE_ICONS[type],
-          }))}
+          options={getPropertyTypeOptions()}
         />
         <Row gap={12} align="flex-start">
           <FormTextField
@@ -91,6 +97,7 @@ export function PropertyForm({
             kind="count"
             flex={2}
             label={t('pipeline.form.rooms')}
+            placeholder={t('common.optional')}
             onNext={() => setFocus('price')}
           />
           <FormTextField

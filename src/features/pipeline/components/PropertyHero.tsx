@@ -7,16 +7,15 @@ import { Text } from '@/components/Text';
 import { useFormatters } from '@/i18n/formatters';
 import { useToday } from '@/utils/clock';
 import { isOpenStage } from '@domain/pipeline';
-import { STAGES, type Property, type Stage } from '@domain/records';
+import type { Property } from '@domain/records';
+import { FUNNEL_STAGES } from '../propertyLists';
 import { describeCommission, describePropertyStatus, describeStageProgress } from '../propertyTexts';
-
-const PROGRESS_STAGES: Stage[] = STAGES.filter((stage) => stage !== 'lost');
 
 export function PropertyHero({ property }: { property: Property }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const today = useToday();
-  const stageIndex = PROGRESS_STAGES.indexOf(property.stage);
+  const stageIndex = FUNNEL_STAGES.indexOf(property.stage);
   const stageLabel = t(`terms.stage.${property.stage}`);
   const isOpen = isOpenStage(property.stage);
   return (
@@ -31,7 +30,7 @@ export function PropertyHero({ property }: { property: Property }): ReactNode {
       </Column>
       <StepBar
         label={t('pipeline.stageProgress', { stage: stageLabel })}
-        stepColors={PROGRESS_STAGES.map((_, index) => (index <= stageIndex ? 'heroGraphic' : 'heroTrack'))}
+        stepColors={FUNNEL_STAGES.map((_, index) => (index <= stageIndex ? 'heroGraphic' : 'heroTrack'))}
       />
       <Row wrap gap={4} justify="space-between">
         <Text variant="bodyStrong" color="onHero">

@@ -12,6 +12,7 @@ import { useSheetDiscardGuard } from '@/components/sheets/SheetContext';
 import { SheetHeader } from '@/components/sheets/SheetHeader';
 import { openSheet } from '@/components/sheets/sheetStore';
 import { FormContactField } from '@/features/contacts/components/FormContactField';
+import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { useSubmitMutations } from '@/features/sync/hooks/useSubmitMutations';
 import { useFormatters } from '@/i18n/formatters';
 import { useCollection, useProfile } from '@/sync/hooks';
@@ -27,15 +28,15 @@ function SaleSheet({ property, onClose }: { property: Property; onClose: () => v
   const today = useToday();
   const contacts = useCollection('contacts');
   const { avgCommission } = useProfile();
+  const { hasProAccess } = useEntitlements();
   const submitMutations = useSubmitMutations();
   const isCorrection = property.stage === 'sold';
-  const hasSeller = property.sellerId !== null;
-  const initialCommission = property.commissionAmount ?? (avgCommission > 0 ? avgCommission : null);
+  const hasSeller = findRecord(contacts, property.sellerId) !== null;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createSaleSchema(!hasSeller && !isCorrection)),
     defaultValues: {
       soldAt: property.soldAt ?? today,
-      commissionAmount: initialCommission === null ? '' : formatNumber(initialCommission),
+      commissionAmount: formatNumber(property.commissionAmount ?? avgCommission),
       newSeller: null,
     },
   });
@@ -47,7 +48,9 @@ function SaleSheet({ property, onClose }: { property: Property; onClose: () => v
     const undoMessage = isCorrection
       ? t('pipeline.sale.correctedToast')
       : t('pipeline.sale.toast', { title: property.title });
-    if (await submitMutations(buildSaleRequests(property.id, sale, today), { undoMessage })) onClose();
+    const isSaved = await submitMutations(buildSaleRequests(property.id, sale, today), { undoMessage });
+    // When the plan has ended, the rejection opens the Paywall, which this sheet would cover.
+    if (isSaved || !hasProAccess) onClose();
   }
 
   return (

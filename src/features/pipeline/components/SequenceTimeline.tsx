@@ -14,7 +14,7 @@ import type { Contact, Task } from '@domain/records';
 import { isTaskPending } from '@domain/sequences';
 import { getDueTone } from '../appearance';
 import { composeStepMessage, getStepText } from '../sellerTaskTexts';
-import { selectCurrentSteps } from '../sequenceSteps';
+import { isStepActionable, selectCurrentSteps } from '../sequenceSteps';
 import { StepActions } from './StepActions';
 import { StepMarker } from './StepMarker';
 
@@ -77,7 +77,7 @@ function StepItem({ step, contact, isCurrent, isExpanded, isLast }: StepItemProp
         </Text>
       )}
       {isExpanded && contact && <StepMessage step={step} contact={contact} />}
-      {isCurrent && <StepActions step={step} />}
+      {isCurrent && isStepActionable(step, today) && <StepActions step={step} />}
     </TimelineItem>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -11,6 +11,7 @@ import { Header } from '@/components/Header';
 import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ReadOnlyBanner } from '@/features/plans/components/ReadOnlyBanner';
+import { useProGuard } from '@/features/plans/hooks/useEntitlements';
 import { useCollection, useProfile } from '@/sync/hooks';
 import { useToday } from '@/utils/clock';
 import { normalizePhoneNumber } from '@/utils/phone';
@@ -31,7 +32,9 @@ function DuplicateNotice({ control }: { control: LeadFormControl }): ReactNode {
   const { t } = useTranslation();
   const [name, phoneText] = useWatch({ control, name: ['name', 'phoneE164'] });
   const phoneE164 = normalizePhoneNumber(phoneText, useProfile().countryCode);
-  const contact = findLeadContact(useCollection('contacts'), { name, phoneE164 });
+  // The contact that this form creates must not count as a duplicate while the screen closes.
+  const [initialContacts] = useState(useCollection('contacts'));
+  const contact = findLeadContact(initialContacts, { name, phoneE164 });
   if (!contact || name.trim() === '') return null;
   return (
     <Banner
@@ -93,6 +96,7 @@ export function LeadForm({ initialLead, getNameError, onSave, navigateAfterSave 
   const { t } = useTranslation();
   const { countryCode } = useProfile();
   const today = useToday();
+  const requirePro = useProGuard('prospecting');
   const isNew = initialLead === undefined;
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(createLeadFormSchema(countryCode, today)),
@@ -115,7 +119,7 @@ export function LeadForm({ initialLead, getNameError, onSave, navigateAfterSave 
           subtitle={t('prospecting.privateSeller')}
         />
       }
-      footer={<Button label={t('prospecting.form.save')} onPress={handleSubmit(saveLead)} />}
+      footer={<Button label={t('prospecting.form.save')} onPress={requirePro(handleSubmit(saveLead))} />}
     >
       <Column gap={16}>
         <ReadOnlyBanner module="prospecting" />

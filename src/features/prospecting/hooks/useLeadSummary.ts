@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useRecords } from '@/sync/hooks';
 import { useToday } from '@/utils/clock';
-import { selectSequenceTasks } from '@domain/sequences';
 import { summarizeLead, type LeadSummary } from '../leadSummaries';
 
 export function useLeadSummary(leadId: string): LeadSummary | undefined {
@@ -9,6 +8,6 @@ export function useLeadSummary(leadId: string): LeadSummary | undefined {
   const today = useToday();
   return useMemo(() => {
     const lead = records.leads.get(leadId);
-    return lead && summarizeLead(records, lead, selectSequenceTasks(records, lead.sequenceId), today);
+    return lead && summarizeLead(records, lead, today);
   }, [records, leadId, today]);
 }

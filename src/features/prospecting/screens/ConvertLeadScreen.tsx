@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingRecordScreen } from '@/components/States';
+import { showToast } from '@/components/Toast';
 import { PropertyForm } from '@/features/pipeline/components/PropertyForm';
 import type { PropertyFormOutput } from '@/features/pipeline/propertyFormSchema';
 import { useSubmitMutations } from '@/features/sync/hooks/useSubmitMutations';
@@ -17,7 +18,12 @@ export function ConvertLeadScreen(): ReactNode {
   const [propertyId] = useState(createId);
   if (!lead) return <MissingRecordScreen title={t('prospecting.missingTitle')} />;
 
-  function convertLead({ details }: PropertyFormOutput): Promise<boolean> {
+  async function convertLead({ details }: PropertyFormOutput): Promise<boolean> {
+    // Another device can convert the lead while this form is open.
+    if (lead?.status === 'converted') {
+      showToast({ message: t('prospecting.conversion.alreadyConverted') });
+      return true;
+    }
     return submitMutations([{ type: 'lead.convert', input: { id, propertyId, ...details } }], {
       message: t('prospecting.conversion.toast'),
     });
@@ -29,7 +35,7 @@ export function ConvertLeadScreen(): ReactNode {
       subtitle={lead.contact.name}
       initialProperty={{ ...splitListingAddress(lead.listingText), price: lead.listedPrice }}
       onSave={convertLead}
-      navigateAfterSave={() => router.replace(`/properties/${propertyId}`)}
+      navigateAfterSave={() => router.replace(`/properties/${lead.propertyId ?? propertyId}`)}
     />
   );
 }

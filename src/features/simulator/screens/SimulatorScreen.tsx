@@ -69,8 +69,8 @@ function SimulatorForm(): ReactNode {
         />
       }
     >
-      <OfflineBanner />
       <ReadOnlyBanner module="simulator" />
+      <OfflineBanner />
       <YearlyTargetsHero inputs={inputs} />
       <MonthlyTargetsCard inputs={inputs} />
       <Card gap={0} style={styles.fields}>

@@ -6,6 +6,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useProGuard } from '@/features/plans/hooks/useEntitlements';
 import type { Tone } from '@/theme/colors';
 import type { Stats } from '../calculateStats';
 
@@ -13,6 +14,7 @@ interface NextStep {
   name: 'contacts' | 'touches' | 'properties' | 'leads' | 'referrers';
   icon: IconName;
   tone: Tone;
+  isProOnly?: boolean;
   isNeeded: (stats: Stats) => boolean;
   openScreen: () => void;
 }
@@ -36,6 +38,7 @@ const NEXT_STEPS: readonly NextStep[] = [
     name: 'properties',
     icon: 'home',
     tone: 'violet',
+    isProOnly: true,
     isNeeded: (stats) => stats.funnel.propertyCount === 0,
     openScreen: () => router.navigate('/properties/new'),
   },
@@ -43,6 +46,7 @@ const NEXT_STEPS: readonly NextStep[] = [
     name: 'leads',
     icon: 'flame',
     tone: 'amber',
+    isProOnly: true,
     isNeeded: (stats) => stats.prospecting.leadCount === 0,
     openScreen: () => router.navigate('/leads/new'),
   },
@@ -58,13 +62,14 @@ const NEXT_STEPS: readonly NextStep[] = [
 /** Replaces each chart that has no data with the action that gives it some. */
 export function NextStepsSection({ stats }: { stats: Stats }): ReactNode {
   const { t } = useTranslation();
+  const requirePro = useProGuard('stats');
   const steps = NEXT_STEPS.filter((step) => step.isNeeded(stats));
   if (steps.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('stats.nextSteps.title')} />
       <ListCard>
-        {steps.map(({ name, icon, tone, openScreen }) => (
+        {steps.map(({ name, icon, tone, isProOnly, openScreen }) => (
           <ListRow
             key={name}
             title={t(`stats.nextSteps.${name}.title`)}
@@ -72,7 +77,7 @@ export function NextStepsSection({ stats }: { stats: Stats }): ReactNode {
             lineCount={0}
             leading={<IconTile icon={icon} tone={tone} />}
             hasChevron
-            onPress={openScreen}
+            onPress={isProOnly ? requirePro(openScreen) : openScreen}
           />
         ))}
       </ListCard>

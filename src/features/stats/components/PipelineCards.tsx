@@ -58,7 +58,7 @@ export function ProspectingCard({
     >
       <BarList
         rows={LEAD_STATUSES.map((status) => ({
-          label: t(`stats.prospecting.status.${status}`),
+          label: t(`prospecting.status.${status}`),
           valueText: formatNumber(leadCountByStatus[status]),
           share: leadCountByStatus[status] / leadCount,
           color: LEAD_STATUS_COLORS[status],

@@ -53,8 +53,8 @@ function StatsReport(): ReactNode {
 
   return (
     <Screen header={header} refreshControl={refreshControl}>
-      <OfflineBanner />
       <ReadOnlyBanner module="stats" />
+      <OfflineBanner />
       <CommissionHero {...stats.commission} />
       <Row gap={8} align="stretch">
         <MetricTile
