@@ -8,7 +8,7 @@ export function getDefaultTone({ segment }: Pick<Contact, 'segment'>): 'friendly
 }
 
 /** Returns the opening of a message, such as `Hello Marie,`. */
-export function composeGreeting(contact: Contact): string {
+export function composeGreeting(contact: Pick<Contact, 'name' | 'greetingName' | 'segment'>): string {
   const name = getGreetingName(contact);
   return name === null
     ? t('tasks.greeting.withoutName')

@@ -14,11 +14,20 @@ export interface TouchDetails {
   note?: string;
 }
 
+function isCadenceTaskDue(contact: Contact, today: CalendarDate): boolean {
+  return hasReminders(contact) && contact.nextDueAt <= today;
+}
+
+/** A contact without reminders keeps a `nextDueAt`, but has no cadence task. */
+export function isTaskDue(task: TaskReference, contact: Contact, today: CalendarDate): boolean {
+  return task.kind === 'cadence' ? isCadenceTaskDue(contact, today) : task.dueAt <= today;
+}
+
 /** A touch made now counts toward the day's progress when it completes a due cadence task. */
 export function buildTouchRequest(contact: Contact, details: TouchDetails): MutationRequest<'touch.create'> {
   const now = new Date();
   const localDate = getLocalDate(now);
-  const taskKind = hasReminders(contact) && contact.nextDueAt <= localDate ? 'cadence' : null;
+  const taskKind = isCadenceTaskDue(contact, localDate) ? 'cadence' : null;
   return {
     type: 'touch.create',
     input: { id: createId(), contactId: contact.id, at: now.toISOString(), localDate, taskKind, ...details },

@@ -1,6 +1,4 @@
-import { hasReminders } from '@domain/cadence';
 import { addDays, getWeekStart, type CalendarDate } from '@domain/dates';
-import { distributeDueDates } from '@domain/dueDateDistribution';
 import {
   selectDueTasks,
   TASK_GROUPS,
@@ -8,10 +6,10 @@ import {
   type TaskGroup,
   type TaskSources,
 } from '@domain/dueTasks';
-import type { MutationRequest } from '@domain/mutations/types';
+import type { Touch } from '@domain/records';
 import type { Records } from '@domain/recordSet';
 
-const BACKLOG_SPREAD_DAYS = 14;
+const DAYS_PER_WEEK = 7;
 const FREE_TASK_GROUPS = ['cadence'] as const;
 
 export function getAvailableTaskGroups(hasProAccess: boolean): readonly TaskGroup[] {
@@ -19,10 +17,14 @@ export function getAvailableTaskGroups(hasProAccess: boolean): readonly TaskGrou
 }
 
 export interface DayActivity {
-  /** Tasks of Today's groups that were completed today. */
-  doneTaskCount: number;
+  /** The contacts for whom a task of Today's groups was completed today. */
+  completedContactIds: ReadonlySet<string>;
   contactCountToday: number;
   contactCountThisWeek: number;
+}
+
+function collectContactIds(touches: readonly Touch[]): Set<string> {
+  return new Set(touches.map((touch) => touch.contactId));
 }
 
 export function summarizeDayActivity(touches: Records['touches'], today: CalendarDate): DayActivity {
@@ -31,11 +33,31 @@ export function summarizeDayActivity(touches: Records['touches'], today: Calenda
     (touch) => touch.localDate >= weekStart && touch.localDate <= today,
   );
   const todayTouches = weekTouches.filter((touch) => touch.localDate === today);
+  const taskTouches = todayTouches.filter(({ taskKind }) => taskKind !== null && taskKind !== 'coach');
   return {
-    doneTaskCount: todayTouches.filter((touch) => touch.taskKind !== null && touch.taskKind !== 'coach')
-      .length,
-    contactCountToday: new Set(todayTouches.map((touch) => touch.contactId)).size,
-    contactCountThisWeek: new Set(weekTouches.map((touch) => touch.contactId)).size,
+    completedContactIds: collectContactIds(taskTouches),
+    contactCountToday: collectContactIds(todayTouches).size,
+    contactCountThisWeek: collectContactIds(weekTouches).size,
+  };
+}
+
+export interface DayProgress {
+  doneCount: number;
+  remainingCount: number;
+}
+
+/**
+ * Counts people, because Done on a seller's task also completes their cadence task, which would change a total
+ * of tasks. A person is done when none of their tasks remains. A task without a contact counts as one person.
+ */
+export function calculateDayProgress(
+  remainingTasks: readonly DueTask[],
+  completedContactIds: ReadonlySet<string>,
+): DayProgress {
+  const remainingIds = new Set(remainingTasks.map((task) => task.contact?.id ?? task.id));
+  return {
+    doneCount: [...completedContactIds].filter((id) => !remainingIds.has(id)).length,
+    remainingCount: remainingIds.size,
   };
 }
 
@@ -50,7 +72,7 @@ export function countWeekAheadTasks(
   groups: readonly TaskGroup[],
   today: CalendarDate,
 ): DayTaskCount[] {
-  return Array.from({ length: 7 }, (_, index) => {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
     const date = addDays(today, index + 1);
     const dueTasks = selectDueTasks(records, date);
     return {
@@ -58,18 +80,4 @@ export function countWeekAheadTasks(
       taskCount: groups.flatMap((group) => dueTasks[group]).filter((task) => task.dueAt === date).length,
     };
   });
-}
-
-/** Spreads `cadenceTasks` over two weeks, in order, around the contacts already due then. The first ones stay on Today. */
-export function buildBacklogSpreadRequests(
-  cadenceTasks: DueTask[],
-  contacts: Records['contacts'],
-  today: CalendarDate,
-): MutationRequest<'contact.snooze'>[] {
-  const laterDueDates = [...contacts.values()]
-    .filter((contact) => hasReminders(contact) && contact.nextDueAt > today)
-    .map((contact) => contact.nextDueAt);
-  return distributeDueDates(cadenceTasks, () => BACKLOG_SPREAD_DAYS, laterDueDates, today)
-    .filter(({ dueAt }) => dueAt > today)
-    .map(({ item, dueAt }) => ({ type: 'contact.snooze', input: { id: item.id, dueAt } }));
 }

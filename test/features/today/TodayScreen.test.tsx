@@ -78,3 +78,58 @@ it('keeps the task and says why when Done cannot be stored', async () => {
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByText('Marc Delorme')).toBeOnTheScreen();
 });
+
+it('logs the touch of a seller task when Pro access ends before the return from WhatsApp', async () => {
+  const seller = createTestContact({ nextDueAt: '2027-02-22' });
+  const property = createTestProperty({ sellerId: seller.id, nextFollowUpAt: TEST_DATE });
+  const records = createTestRecords(
+    { contacts: [seller], properties: [property] },
+    { proUntil: '2027-01-08T10:00:00.000Z' },
+  );
+  const app = await renderApp({ records });
+  await pressControl('WhatsApp: Marc Delorme');
+  jest.setSystemTime(new Date('2027-01-08T11:00:00.000Z'));
+  await app.setAppState('active');
+
+  await pressControl('Yes, log it');
+
+  expect(app.getRecords('touches')).toMatchObject([{ channel: 'whatsapp' }]);
+});
+
+describe('No answer', () => {
+  async function callWithoutAnswer(contactFields) {
+    const contact = createTestContact(contactFields);
+    const app = await renderApp({
+      path: `/contacts/${contact.id}`,
+      records: createTestRecords({ contacts: [contact] }),
+    });
+    await pressControl('Call');
+    await app.setAppState('active');
+    await pressControl('No answer');
+    return app;
+  }
+
+  it('logs no touch', async () => {
+    const app = await callWithoutAnswer();
+
+    expect(app.getRecords('touches')).toEqual([]);
+  });
+
+  it('snoozes a due task to tomorrow', async () => {
+    const app = await callWithoutAnswer({ nextDueAt: '2027-01-04' });
+
+    expect(app.getRecords('contacts')).toMatchObject([{ nextDueAt: '2027-01-09' }]);
+  });
+
+  it('keeps a later due date', async () => {
+    const app = await callWithoutAnswer({ nextDueAt: '2027-02-22' });
+
+    expect(app.getRecords('contacts')).toMatchObject([{ nextDueAt: '2027-02-22' }]);
+  });
+
+  it('does not snooze a contact whose reminders are paused', async () => {
+    const app = await callWithoutAnswer({ nextDueAt: '2027-01-04', remindersPaused: true });
+
+    expect(app.getRecords('contacts')).toMatchObject([{ nextDueAt: '2027-01-04' }]);
+  });
+});

@@ -10,16 +10,18 @@ import { useSheetDiscardGuard } from '@/components/sheets/SheetContext';
 import { SheetHeader } from '@/components/sheets/SheetHeader';
 import { Text } from '@/components/Text';
 import { ContactAvatar } from '@/features/contacts/components/ContactAvatar';
+import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { useFormatters } from '@/i18n/formatters';
 import { RADII } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { useToday } from '@/utils/clock';
 import { calculateNextDueDate, hasReminders } from '@domain/cadence';
 import { addDays } from '@domain/dates';
+import { createCadenceTask } from '@domain/dueTasks';
 import type { Contact } from '@domain/records';
 import { useTaskActions } from '../hooks/useTaskActions';
 import type { OutreachChannel } from '../outreach';
-import type { TaskReference } from '../taskMutations';
+import { isTaskDue, type TaskReference } from '../taskMutations';
 
 interface OutreachPromptSheetProps {
   contact: Contact;
@@ -31,7 +33,7 @@ interface OutreachPromptSheetProps {
 export function OutreachPromptSheet({
   contact,
   channel,
-  task,
+  task: outreachTask,
   onClose,
 }: OutreachPromptSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +41,8 @@ export function OutreachPromptSheet({
   const styles = useStyles();
   const today = useToday();
   const { completeTask, snoozeTask } = useTaskActions();
+  // Pro access can end before the agent returns, and the touch must still be logged.
+  const task = useEntitlements().hasProAccess ? outreachTask : createCadenceTask(contact);
   const [noteText, setNoteText] = useState('');
   const note = notesSchema.safeParse(noteText);
   const isDirty = noteText.trim() !== '';
@@ -93,7 +97,7 @@ export function OutreachPromptSheet({
             variant="text"
             icon="call-outline"
             label={t('tasks.prompt.noAnswer')}
-            onPress={() => closeWithoutTouch(task.dueAt <= today)}
+            onPress={() => closeWithoutTouch(isTaskDue(task, contact, today))}
           />
         )}
       </Column>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,19 +9,20 @@ import { useSubmitMutations } from '@/features/sync/hooks/useSubmitMutations';
 import { useCollection } from '@/sync/hooks';
 import { useToday } from '@/utils/clock';
 import type { DueTask } from '@domain/dueTasks';
-import { buildBacklogSpreadRequests } from '../todaySummary';
-
-const MAX_TASK_COUNT_WITHOUT_OFFER = 20;
+import { buildBacklogSpreadRequests } from '../backlog';
 
 export function BacklogCard({ cadenceTasks }: { cadenceTasks: DueTask[] }): ReactNode {
   const { t } = useTranslation();
   const contacts = useCollection('contacts');
   const today = useToday();
   const submitMutations = useSubmitMutations();
-  if (cadenceTasks.length <= MAX_TASK_COUNT_WITHOUT_OFFER) return null;
+  const requests = useMemo(
+    () => buildBacklogSpreadRequests(cadenceTasks, contacts, today),
+    [cadenceTasks, contacts, today],
+  );
+  if (requests.length === 0) return null;
 
   function spreadBacklog(): Promise<boolean> {
-    const requests = buildBacklogSpreadRequests(cadenceTasks, contacts, today);
     return submitMutations(requests, { undoMessage: t('today.backlogToast', { count: requests.length }) });
   }
 

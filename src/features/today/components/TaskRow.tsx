@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,64 +5,16 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { CheckCircle } from '@/components/CheckCircle';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useOpenDraft } from '@/features/drafts/hooks/useOpenDraft';
-import { describeSellerTask } from '@/features/pipeline/sellerTaskTexts';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
-import { useFormatters } from '@/i18n/formatters';
-import { useSession } from '@/session/useSession';
 import { SIZES, SPACING } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
-import { useToday } from '@/utils/clock';
 import type { DueTask } from '@domain/dueTasks';
-import { getTaskRoute } from '../taskRoutes';
 import { SwipeableTask } from './SwipeableTask';
+import { TaskSummary } from './TaskSummary';
 
 const EXIT_DURATION_MS = 150;
 const CIRCLE_SIZE = 28;
-
-function TaskSummary({ task, name }: { task: DueTask; name: string }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDueDate } = useFormatters();
-  const styles = useStyles();
-  const today = useToday();
-  const { engine } = useSession();
-  const openDraft = useOpenDraft();
-  const { contact } = task;
-  const subject =
-    task.kind === 'cadence' ? t(`terms.segment.${task.contact.segment}`) : describeSellerTask(task);
-  const overdueText = task.dueAt < today ? formatDueDate(task.dueAt, today) : null;
-  const phoneHint = contact?.phoneE164 === null ? t('tasks.unavailable.missingPhone') : null;
-
-  return (
-    <Touchable
-      label={[name, subject, overdueText, phoneHint].filter(Boolean).join(', ')}
-      onPress={() => router.navigate(getTaskRoute(task, engine.getRecords().leads))}
-      onLongPress={() => contact && openDraft({ contact, task })}
-      style={styles.summary}
-    >
-      <Text variant="bodyStrong" numberOfLines={1}>
-        {name}
-      </Text>
-      <Row wrap style={styles.caption}>
-        <Text variant="caption" color="secondary" numberOfLines={2} style={styles.subject}>
-          {subject}
-        </Text>
-        {overdueText && (
-          <Text variant="label" color="red">
-            {overdueText}
-          </Text>
-        )}
-        {phoneHint && (
-          <Text variant="label" color="primary">
-            {phoneHint}
-          </Text>
-        )}
-      </Row>
-    </Touchable>
-  );
-}
 
 /** Give it the task's id as `key`, so that a recycled list cell starts without the previous task's state. */
 export function TaskRow({ task }: { task: DueTask }): ReactNode {
@@ -129,7 +80,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.primary,
   },
-  summary: { flex: 1, justifyContent: 'center', gap: 1, paddingVertical: 10, paddingRight: 4 },
-  caption: { columnGap: 6 },
-  subject: { maxWidth: '100%' },
 }));

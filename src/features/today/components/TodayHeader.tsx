@@ -15,13 +15,9 @@ import { useToday } from '@/utils/clock';
 import { getLocalDate } from '@/utils/localDates';
 import { calculateOnCadenceRate } from '@domain/cadence';
 import { getShortName } from '@domain/names';
+import type { DayProgress } from '../todaySummary';
 
-interface DayProgressProps {
-  doneCount: number;
-  remainingCount: number;
-}
-
-function DayProgress({ doneCount, remainingCount }: DayProgressProps): ReactNode {
+function ProgressSummary({ doneCount, remainingCount }: DayProgress): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { trialEndsAt } = useProfile();
@@ -94,7 +90,7 @@ function OnCadenceRing(): ReactNode {
   );
 }
 
-export function TodayHeader(props: DayProgressProps): ReactNode {
+export function TodayHeader({ progress }: { progress: DayProgress }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { displayName } = useProfile();
@@ -111,7 +107,7 @@ export function TodayHeader(props: DayProgressProps): ReactNode {
               {t('today.greeting', { name: getShortName(displayName) })}
             </Text>
           </Column>
-          <DayProgress {...props} />
+          <ProgressSummary {...progress} />
         </Column>
         <OnCadenceRing />
       </Row>

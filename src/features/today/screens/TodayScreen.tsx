@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTabBarInset } from '@/components/bottomInsets';
@@ -15,32 +16,33 @@ import { useSyncRefreshControl } from '@/features/sync/hooks/useSyncRefreshContr
 import { useRecords } from '@/sync/hooks';
 import { SPACING } from '@/theme/tokens';
 import { useToday } from '@/utils/clock';
-import { selectDueTasks, TASK_GROUPS, type TaskGroup } from '@domain/dueTasks';
+import { selectDueTasks, type TaskGroup } from '@domain/dueTasks';
 import { AddFirstContactButtons } from '../components/AddFirstContactButtons';
 import { BacklogCard } from '../components/BacklogCard';
 import { FinishedDayCard, WeekAheadCard } from '../components/FinishedDay';
 import { LockedTasksRow } from '../components/LockedTasksRow';
 import { TodayHeader } from '../components/TodayHeader';
 import { TodayListRow } from '../components/TodayListRow';
-import { buildGroupItems } from '../todayListItems';
-import { getAvailableTaskGroups, summarizeDayActivity } from '../todaySummary';
+import { buildGroupItems, type TodayListItem } from '../todayListItems';
+import { calculateDayProgress, getAvailableTaskGroups, summarizeDayActivity } from '../todaySummary';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const records = useRecords();
   const today = useToday();
   const groups = getAvailableTaskGroups(useEntitlements().hasProAccess);
+  const listRef = useRef<FlashListRef<TodayListItem>>(null);
   const refreshControl = useSyncRefreshControl();
   const paddingBottom = useTabBarInset();
   const [expandedGroups, setExpandedGroups] = useState<Partial<Record<TaskGroup, boolean>>>({});
 
   const dueTasks = useMemo(() => selectDueTasks(records, today), [records, today]);
   const activity = useMemo(() => summarizeDayActivity(records.touches, today), [records.touches, today]);
-  const countTasks = (countedGroups: readonly TaskGroup[]): number =>
-    countedGroups.reduce((sum, group) => sum + dueTasks[group].length, 0);
-  const remainingCount = countTasks(groups);
+  const remainingTasks = groups.flatMap((group) => dueTasks[group]);
+  const lockedTaskCount = Object.values(dueTasks).flat().length - remainingTasks.length;
   const hasContacts = records.contacts.size > 0;
-  const isDayFinished = hasContacts && remainingCount === 0;
+  const isDayFinished = hasContacts && remainingTasks.length === 0;
+  useScrollToTop(listRef);
 
   function toggleGroup(group: TaskGroup): void {
     setExpandedGroups({ ...expandedGroups, [group]: !expandedGroups[group] });
@@ -51,7 +53,7 @@ export function TodayScreen(): ReactNode {
       <OfflineBanner />
       <RejectedChangesBanner />
       <TrialNotice />
-      {remainingCount === 0 && !hasContacts && (
+      {remainingTasks.length === 0 && !hasContacts && (
         <EmptyState icon="person-add" title={t('today.emptyTitle')} message={t('today.emptyMessage')}>
           <AddFirstContactButtons />
         </EmptyState>
@@ -69,9 +71,10 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       isScrollable={false}
-      header={<TodayHeader doneCount={activity.doneTaskCount} remainingCount={remainingCount} />}
+      header={<TodayHeader progress={calculateDayProgress(remainingTasks, activity.completedContactIds)} />}
     >
       <FlashList
+        ref={listRef}
         data={groups.flatMap((group) =>
           buildGroupItems(group, dueTasks[group], expandedGroups[group] ?? false),
         )}
@@ -79,7 +82,7 @@ export function TodayScreen(): ReactNode {
         getItemType={(item) => item.type}
         renderItem={({ item }) => <TodayListRow item={item} onToggleGroup={toggleGroup} />}
         ListHeaderComponent={listHeader}
-        ListFooterComponent={<LockedTasksRow taskCount={countTasks(TASK_GROUPS) - remainingCount} />}
+        ListFooterComponent={<LockedTasksRow taskCount={lockedTaskCount} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={{
