@@ -5,8 +5,6 @@ import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/phone';
 import { LIMITS } from '@domain/limits';
 
 const LEAP_YEAR = 2000;
-/** Some national plans allow lengths outside the range that the server accepts. */
-const E164_PATTERN = /^\+\d{6,15}$/;
 
 /** An address book entry, reduced to values that the server accepts. */
 export interface ParsedEntry {
@@ -31,11 +29,6 @@ export function cleanText(text: string, maxLength: number): string {
     .trim();
 }
 
-function parsePhoneNumber(rawPhoneNumber: string, countryCode: string): string | null {
-  const phoneE164 = normalizePhoneNumber(rawPhoneNumber, countryCode);
-  return phoneE164 !== null && E164_PATTERN.test(phoneE164) ? phoneE164 : null;
-}
-
 function formatBirthday(birthday: AddressBookEntry['birthday']): string | null {
   if (birthday === null || !isExists(LEAP_YEAR, birthday.month - 1, birthday.day)) return null;
   return [birthday.month, birthday.day].map((part) => String(part).padStart(2, '0')).join('-');
@@ -44,7 +37,7 @@ function formatBirthday(birthday: AddressBookEntry['birthday']): string | null {
 /** An entry without a name is named after its number or email. Returns null when it has neither. */
 export function parseEntry(entry: AddressBookEntry, countryCode: string): ParsedEntry | null {
   const rawPhoneNumbers = entry.phoneNumbers.map((number) => number.trim()).filter((number) => number !== '');
-  const phoneNumbers = rawPhoneNumbers.flatMap((number) => parsePhoneNumber(number, countryCode) ?? []);
+  const phoneNumbers = rawPhoneNumbers.flatMap((number) => normalizePhoneNumber(number, countryCode) ?? []);
   const emails = entry.emails.flatMap((email) => normalizeEmail(email) ?? []);
 
   function getFallbackName(): string {

@@ -18,7 +18,7 @@ import { SuggestionAvatar } from './SuggestionAvatar';
 export type SuggestionAction =
   | { type: 'complete' | 'snooze' | 'dismiss' }
   | { type: 'send'; contact: Contact; text: string }
-  | { type: 'draft'; contact: Contact }
+  | { type: 'draft' | 'addPhoneNumber'; contact: Contact }
   | { type: 'navigate'; route: string };
 
 interface SuggestionSheetProps {
@@ -69,7 +69,7 @@ function SuggestedMessage({ contact, text, onSelect }: SuggestedMessageProps): R
           variant="soft"
           icon="call-outline"
           label={t('tasks.unavailable.missingPhone')}
-          onPress={() => onSelect({ type: 'navigate', route: `/contacts/${contact.id}/edit` })}
+          onPress={() => onSelect({ type: 'addPhoneNumber', contact })}
         />
       )}
     </>

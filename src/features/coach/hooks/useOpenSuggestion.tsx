@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { openSheet } from '@/components/sheets/sheetStore';
 import { useOpenDraft } from '@/features/drafts/hooks/useOpenDraft';
+import { openContactEditor } from '@/features/network/contactRoutes';
 import { useSubmitMutations } from '@/features/sync/hooks/useSubmitMutations';
 import { useStartOutreach } from '@/features/tasks/hooks/useStartOutreach';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
@@ -48,6 +49,8 @@ export function useOpenSuggestion(): (suggestion: Suggestion) => Promise<void> {
           matchedProperty: suggestion.match?.property,
           purpose: DRAFT_PURPOSE_BY_TITLE[suggestion.task.title],
         });
+      case 'addPhoneNumber':
+        return openContactEditor(action.contact.id, 'phoneE164');
       case 'navigate':
         return router.navigate(action.route);
     }

@@ -66,9 +66,15 @@ export function ContactPickerSheet({
       <SearchField value={query} onChangeText={setQuery} placeholder={t('contacts.pickerSearch')} />
       {/* The minimum height keeps the search field still while the results change. */}
       <Column gap={12} style={{ minHeight: 10 * SIZES.listRow }}>
-        {results.length === 0 ? (
-          <NoResults />
-        ) : (
+        {sortedContacts.length === 0 && (
+          <NoResults
+            icon="people"
+            title={t('contacts.pickerEmptyTitle')}
+            message={t('contacts.pickerEmptyMessage')}
+          />
+        )}
+        {sortedContacts.length > 0 && results.length === 0 && <NoResults />}
+        {results.length > 0 && (
           <ListCard>
             {results.slice(0, MAX_VISIBLE_CONTACT_COUNT).map((contact) => (
               <ListRow

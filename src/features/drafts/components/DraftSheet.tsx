@@ -28,7 +28,7 @@ import { RefusedDraftSheet } from './RefusedDraftSheet';
 
 export type DraftSheetResult =
   | { action: 'send'; text: string }
-  | { action: 'editContact' }
+  | { action: 'addPhoneNumber' }
   | { action: 'openPaywall'; reason: PaywallReason };
 
 interface DraftSheetProps {
@@ -132,7 +132,7 @@ export function DraftSheet({ contact, topics, onClose }: DraftSheetProps): React
             message={t('drafts.missingPhone')}
             action={{
               label: t('drafts.addPhone'),
-              onPress: () => closeWithoutSending({ action: 'editContact' }),
+              onPress: () => closeWithoutSending({ action: 'addPhoneNumber' }),
             }}
           />
         )}

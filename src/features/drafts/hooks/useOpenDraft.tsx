@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { openSheet } from '@/components/sheets/sheetStore';
+import { openContactEditor } from '@/features/network/contactRoutes';
 import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { openPaywall } from '@/features/plans/paywallRoute';
 import { useStartOutreach } from '@/features/tasks/hooks/useStartOutreach';
@@ -27,7 +27,7 @@ export function useOpenDraft(): (target: DraftTarget) => Promise<void> {
       ));
       if (result?.action === 'send')
         await startOutreach({ contact, channel: 'whatsapp', text: result.text, task });
-      if (result?.action === 'editContact') router.navigate(`/contacts/${contact.id}/edit`);
+      if (result?.action === 'addPhoneNumber') openContactEditor(contact.id, 'phoneE164');
       if (result?.action === 'openPaywall') openPaywall(result.reason);
     },
     [engine, hasProAccess, today, startOutreach],
