@@ -23,6 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: 'benchmark/*.bench.ts' },
     { name: 'light', ...screenshotProject, use: { deviceScaleFactor: 2 } },
     { name: 'dark', ...screenshotProject, use: { deviceScaleFactor: 2, colorScheme: 'dark' } },
     {
