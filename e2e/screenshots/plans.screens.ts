@@ -53,6 +53,9 @@ test('the end of a trial, without a working store', async ({ device, captureScre
   await setPurchaseOutcome(device, 'unavailable');
   await device.tapControl(t('common.retry'));
   await captureScreen('paywall-unavailable', device.getText(t('plans.purchase.unavailable')));
+  await agent.overrideProfile({ trialEndsAt: addDaysToTimestamp(new Date().toISOString(), -1) });
+  await device.page.goto('/');
+  await captureScreen('trial-ended', device.getText(t('plans.trialNotice.ended')));
 });
 
 for (const [tier, getAgent] of [

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { summarizeUsage } from '@/features/plans/usage';
 import { getFormatters } from '@/i18n/formatters';
 import { getWeekStart, type CalendarDate } from '@domain/dates';
-import { calculateRemainingCount, type Entitlements } from '@domain/entitlements';
+import type { Entitlements } from '@domain/entitlements';
 import type { Profile } from '@domain/records';
 import type { Records } from '@domain/recordSet';
 import { calculateMonthlyTargets, calculateYearlyTargets } from '@domain/simulator';
@@ -24,7 +24,6 @@ export function formatCampaignsCaption(
   today: CalendarDate,
 ): string {
   if (!entitlements.hasProAccess) return t('more.campaignsLocked');
-  const { limit, usedCount } = summarizeUsage(records, entitlements, today).emails;
-  const count = calculateRemainingCount(limit, usedCount);
+  const count = summarizeUsage(records, entitlements, today).emails.remainingCount;
   return count === null ? t('more.campaignsUnlimited') : t('more.campaignsCaption', { count });
 }

@@ -1,20 +1,14 @@
 import { router } from 'expo-router';
 
-export const PRO_MODULES = [
-  'pipeline',
-  'prospecting',
-  'buyers',
-  'simulator',
-  'stats',
-  'coach',
-  'drafts',
-  'campaigns',
-] as const;
+/** The Pro features that have a screen of their own. */
+const PRO_MODULES = ['pipeline', 'prospecting', 'buyers', 'simulator', 'stats', 'campaigns'] as const;
 
 export type ProModule = (typeof PRO_MODULES)[number];
 
 const PAYWALL_REASONS = [
   ...PRO_MODULES,
+  'coach',
+  'drafts',
   'contactLimit',
   'aiCap',
   'emailCap',

@@ -4,6 +4,8 @@ import { getEntitlements } from '@domain/entitlements';
 import type { Profile } from '@domain/records';
 import type { PaidPlan } from '@domain/subscriptions';
 
+const RECENT_TRIAL_END_DAY_COUNT = 7;
+
 /** `remainingDayCount` counts calendar days, so it is 0 on the last day. */
 export type PlanStatus =
   { tier: 'free' } | { tier: PaidPlan | 'trial'; endDate: CalendarDate; remainingDayCount: number };
@@ -15,6 +17,12 @@ export function getPlanStatus(profile: Profile, now: Timestamp): PlanStatus {
   const endTimes = { trial: profile.trialEndsAt, pro: profile.proUntil, unlimited: profile.unlimitedUntil };
   const endDate = getLocalDate(endTimes[tier] ?? now);
   return { tier, endDate, remainingDayCount: countDaysBetween(getLocalDate(now), endDate) };
+}
+
+/** True in the first week of the free plan that follows the trial. */
+export function hasTrialEndedRecently(profile: Profile, now: Timestamp): boolean {
+  if (profile.trialEndsAt === null || getEntitlements(profile, now).hasProAccess) return false;
+  return countDaysBetween(getLocalDate(profile.trialEndsAt), getLocalDate(now)) < RECENT_TRIAL_END_DAY_COUNT;
 }
 
 interface PlanEnd {

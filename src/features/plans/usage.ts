@@ -1,14 +1,20 @@
 import { addDays, type CalendarDate } from '@domain/dates';
-import type { Entitlements } from '@domain/entitlements';
+import { calculateRemainingCount, type Entitlements } from '@domain/entitlements';
 import type { Records } from '@domain/recordSet';
 
 export const USAGE_KINDS = ['contacts', 'aiUses', 'emails'] as const;
 
 export type UsageKind = (typeof USAGE_KINDS)[number];
 
-interface Usage {
+/** `limit` and `remainingCount` are null on a plan without a cap. */
+export interface Usage {
   usedCount: number;
   limit: number | null;
+  remainingCount: number | null;
+}
+
+function createUsage(usedCount: number, limit: number | null): Usage {
+  return { usedCount, limit, remainingCount: calculateRemainingCount(limit, usedCount) };
 }
 
 export function summarizeUsage(
@@ -19,9 +25,9 @@ export function summarizeUsage(
   // The cached profile holds last month's counters until the first sync of a new month.
   const hasCurrentCounters = profile.usageMonth >= today.slice(0, 7);
   return {
-    contacts: { usedCount: contacts.size, limit: entitlements.contactLimit },
-    aiUses: { usedCount: hasCurrentCounters ? profile.aiUsesMonth : 0, limit: entitlements.aiUseLimit },
-    emails: { usedCount: hasCurrentCounters ? profile.emailsMonth : 0, limit: entitlements.emailLimit },
+    contacts: createUsage(contacts.size, entitlements.contactLimit),
+    aiUses: createUsage(hasCurrentCounters ? profile.aiUsesMonth : 0, entitlements.aiUseLimit),
+    emails: createUsage(hasCurrentCounters ? profile.emailsMonth : 0, entitlements.emailLimit),
   };
 }
 

@@ -160,6 +160,7 @@ it('shows a renewal from the store on the Plan screen', async () => {
 
 describe('the trial notice', () => {
   it.each([
+    ['2027-01-06T09:00:00.000Z', 'Your Pro trial has ended.'],
     ['2027-01-08T20:00:00.000Z', 'Your Pro trial ends today.'],
     ['2027-01-11T09:00:00.000Z', 'Your Pro trial ends in 3 days.'],
   ])('announces a trial that ends at %s', async (trialEndsAt, expectedText) => {

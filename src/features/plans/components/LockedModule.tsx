@@ -20,8 +20,6 @@ const MODULE_ILLUSTRATIONS: Record<ProModule, { icon: IconName; tone: Tone }> = 
   buyers: { icon: 'key', tone: 'emerald' },
   simulator: { icon: 'calculator', tone: 'violet' },
   stats: { icon: 'stats-chart', tone: 'sky' },
-  coach: { icon: 'sparkles', tone: 'emerald' },
-  drafts: { icon: 'chatbubble-ellipses', tone: 'emerald' },
   campaigns: { icon: 'mail', tone: 'amber' },
 };
 

@@ -9,17 +9,11 @@ import { useFormatters } from '@/i18n/formatters';
 import { useRecords } from '@/sync/hooks';
 import { useToday } from '@/utils/clock';
 import { useEntitlements } from '../hooks/useEntitlements';
-import { getUsageResetDate, summarizeUsage, type UsageKind } from '../usage';
+import { getUsageResetDate, summarizeUsage, type Usage, type UsageKind } from '../usage';
 
 const WARNING_SHARE = 0.9;
 
-interface UsageMeterProps {
-  label: string;
-  usedCount: number;
-  limit: number | null;
-}
-
-function UsageMeter({ label, usedCount, limit }: UsageMeterProps): ReactNode {
+function UsageMeter({ label, usedCount, limit }: Usage & { label: string }): ReactNode {
   const { t } = useTranslation();
   const used = useFormatters().formatNumber(usedCount);
   const value =

@@ -3,7 +3,7 @@ import type { PressHandler } from '@/components/Touchable';
 import { useProfile, useRecordsSelector } from '@/sync/hooks';
 import { useClock } from '@/utils/clock';
 import { calculateRemainingCount, getEntitlements, type Entitlements } from '@domain/entitlements';
-import { openPaywall, type ProModule } from '../paywallRoute';
+import { openPaywall, type PaywallReason } from '../paywallRoute';
 
 export function useEntitlements(): Entitlements {
   const profile = useProfile();
@@ -17,7 +17,7 @@ export function useRemainingContactCount(): number | null {
 }
 
 /** Returns `requirePro`, which wraps a press handler so that it opens the Paywall on the free plan. */
-export function useProGuard(module: ProModule): (handler: PressHandler) => PressHandler {
+export function useProGuard(reason: PaywallReason): (handler: PressHandler) => PressHandler {
   const { hasProAccess } = useEntitlements();
-  return (handler) => (hasProAccess ? handler : () => openPaywall(module));
+  return (handler) => (hasProAccess ? handler : () => openPaywall(reason));
 }
