@@ -7,7 +7,6 @@ export const unsyncedChanges: typeof english = {
   syncNow: 'Synchroniser',
   retryAll: 'Tout réessayer',
   discard: 'Abandonner',
-  seePlans: 'Voir les offres',
   showMore: 'Afficher la suite ({{count}})',
   pending: 'En attente',
   rejected: 'Refusée',
@@ -16,8 +15,12 @@ export const unsyncedChanges: typeof english = {
   retrySucceeded_other: '{{count}} modifications enregistrées dans votre compte.',
   rejectedAgain_one: '{{count}} modification a de nouveau été refusée.',
   rejectedAgain_other: '{{count}} modifications ont de nouveau été refusées.',
-  discardTitle: 'Abandonner cette modification ?',
-  discardMessage: 'Elle n’existe que sur ce téléphone. Tout son contenu sera perdu, notes comprises.',
+  discardAll: 'Tout abandonner',
+  discardTitle_one: 'Abandonner cette modification ?',
+  discardTitle_other: 'Abandonner les {{count}} modifications refusées ?',
+  discardMessage_one: 'Elle n’existe que sur ce téléphone. Tout son contenu sera perdu, notes comprises.',
+  discardMessage_other:
+    'Elles n’existent que sur ce téléphone. Tout leur contenu sera perdu, notes comprises.',
   status: {
     saved: 'Tout est enregistré',
     saving_one: 'Envoi de {{count}} modification…',
@@ -30,7 +33,7 @@ export const unsyncedChanges: typeof english = {
     rejected_other: '{{count}} modifications refusées',
   },
   explanations: {
-    saved: 'Tout ce que vous avez fait sur ce téléphone est à l’abri dans votre compte.',
+    saved: 'Votre réseau, vos biens et vos acquéreurs sont à jour dans votre compte.',
     saving: 'Vous pouvez continuer à travailler pendant ce temps.',
     offline:
       'Continuez à travailler. Vos modifications restent sur ce téléphone et partiront au retour de la connexion.',
@@ -135,22 +138,6 @@ export const unsyncedChanges: typeof english = {
     unknown: 'Non demandé',
     granted: 'Accordé',
     refused: 'Refusé',
-  },
-  closeReason: {
-    not_interested: 'Pas d’intérêt',
-    sold_privately: 'Vendu entre particuliers',
-    other_agent: 'Mandat signé ailleurs',
-    do_not_contact: 'Ne plus contacter',
-  },
-  financing: {
-    none: 'Aucun',
-    preapproved: 'Accord de principe',
-    cash: 'Comptant',
-  },
-  urgency: {
-    low: 'Faible',
-    mid: 'Moyenne',
-    high: 'Forte',
   },
   yes: 'Oui',
   no: 'Non',

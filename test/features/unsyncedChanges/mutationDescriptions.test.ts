@@ -47,6 +47,12 @@ it.each([
   expect(describeLastMutation(mutation).fields).toEqual([expectedField]);
 });
 
+it('words the urgency of a buyer as the buyer form does', () => {
+  const mutation = createTestMutation('buyer.update', { id: 'buyer', changes: { urgency: 'low' } });
+
+  expect(describeLastMutation(mutation).fields).toEqual([{ label: 'Urgency', value: 'No rush' }]);
+});
+
 it('names the subject of a task whose lead and contact exist only in rejected mutations', () => {
   const { subject } = describeLastMutation(
     createContactMutation({ id: 'contact', name: 'Bernard Faure' }),

@@ -40,14 +40,14 @@ function RejectionReason({ code }: { code: ErrorCode }): ReactNode {
     <Banner
       icon="lock-closed-outline"
       message={t(`errors.${code}`)}
-      action={{ label: t('unsyncedChanges.seePlans'), onPress: () => openPaywall(paywallReason) }}
+      action={{ label: t('plans.seePlans'), onPress: () => openPaywall(paywallReason) }}
     />
   );
 }
 
 function RejectionActions({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
-  const { retryEntries, discardEntry } = useEntryActions();
+  const { retryEntries, discardEntries } = useEntryActions();
   return (
     <Row gap={8}>
       <Button
@@ -55,7 +55,7 @@ function RejectionActions({ entry }: { entry: OutboxEntry }): ReactNode {
         variant="secondary"
         flex={1}
         label={t('unsyncedChanges.discard')}
-        onPress={() => discardEntry(entry)}
+        onPress={() => discardEntries([entry])}
       />
       {isRetryable(entry) && (
         <Button

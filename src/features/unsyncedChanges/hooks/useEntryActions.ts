@@ -9,7 +9,7 @@ import { playSuccessHaptic } from '@/utils/haptics';
 
 interface EntryActions {
   retryEntries: (entries: OutboxEntry[]) => Promise<void>;
-  discardEntry: (entry: OutboxEntry) => Promise<void>;
+  discardEntries: (entries: OutboxEntry[]) => Promise<void>;
 }
 
 export function isRetryable(entry: OutboxEntry): boolean {
@@ -33,14 +33,14 @@ async function retryEntries(engine: SyncEngine, entries: OutboxEntry[]): Promise
   }
 }
 
-async function discardEntry(engine: SyncEngine, entry: OutboxEntry): Promise<void> {
+async function discardEntries(engine: SyncEngine, entries: OutboxEntry[]): Promise<void> {
   const isConfirmed = await confirmAction({
-    title: t('unsyncedChanges.discardTitle'),
-    message: t('unsyncedChanges.discardMessage'),
+    title: t('unsyncedChanges.discardTitle', { count: entries.length }),
+    message: t('unsyncedChanges.discardMessage', { count: entries.length }),
     confirmLabel: t('unsyncedChanges.discard'),
     isDestructive: true,
   });
-  if (isConfirmed) await engine.discardEntries([entry]);
+  if (isConfirmed) await engine.discardEntries(entries);
 }
 
 export function useEntryActions(): EntryActions {
@@ -48,6 +48,6 @@ export function useEntryActions(): EntryActions {
   const handleError = useErrorHandler();
   return {
     retryEntries: (entries) => retryEntries(engine, entries).catch(handleError),
-    discardEntry: (entry) => discardEntry(engine, entry).catch(handleError),
+    discardEntries: (entries) => discardEntries(engine, entries).catch(handleError),
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
@@ -53,6 +54,20 @@ function SyncButtons(): ReactNode {
   );
 }
 
+function DiscardAllButton(): ReactNode {
+  const { t } = useTranslation();
+  const { discardEntries } = useEntryActions();
+  const rejectedEntries = useSyncState((state) => state.rejectedEntries);
+  if (rejectedEntries.length < 2) return null;
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('unsyncedChanges.discardAll')}
+      onPress={() => discardEntries(rejectedEntries)}
+    />
+  );
+}
+
 function EntryList(): ReactNode {
   const { engine } = useSession();
   const records = useRecords();
@@ -96,7 +111,11 @@ export function UnsyncedChangesScreen(): ReactNode {
 
   return (
     <Screen
-      header={<Header title={t('unsyncedChanges.title')} subtitle={subtitle} />}
+      header={
+        <Header title={t('unsyncedChanges.title')} subtitle={subtitle}>
+          <DiscardAllButton />
+        </Header>
+      }
       footer={<SyncButtons />}
       isScrollable={isEmpty}
     >
