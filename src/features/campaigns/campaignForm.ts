@@ -41,10 +41,14 @@ export const campaignFormSchema = z.object({
   body: createTemplateSchema(LIMITS.notesLength),
 });
 
+export function hasText({ subject, body }: CampaignContent): boolean {
+  return subject !== '' || body !== '';
+}
+
 /** Blank content is not worth keeping, whichever segment is selected. */
 export function hasContentChanges(content: CampaignContent, initialContent: CampaignContent): boolean {
   const { segment, subject, body, excludedContactIds } = content;
-  if (subject === '' && body === '' && excludedContactIds.length === 0) return false;
+  if (!hasText(content) && excludedContactIds.length === 0) return false;
   return (
     subject !== initialContent.subject ||
     body !== initialContent.body ||

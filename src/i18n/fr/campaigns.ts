@@ -8,8 +8,7 @@ export const campaigns: typeof english = {
   sentCount_other: '{{sent}} envoyés sur {{total}}',
   missingTitle: 'Cette campagne n’existe plus',
   offlineTitle: 'En attente de connexion',
-  offlineMessage:
-    'Vos campagnes s’afficheront dès le retour de la connexion. Vous pouvez déjà en rédiger une.',
+  offlineMessage: 'Vos campagnes s’afficheront dès le retour de la connexion.',
   status: { draft: 'Brouillon', sending: 'En cours', sent: 'Envoyée', failed: 'Échec' },
   recipientStatus: {
     queued: 'En attente',
@@ -25,7 +24,7 @@ export const campaigns: typeof english = {
     duplicate: 'Même adresse qu’un autre contact',
     contact_deleted: 'Fiche supprimée avant l’envoi',
     interrupted: 'Envoi interrompu. Peut-être reçu, donc non renvoyé.',
-    rejected: 'Refusé. Vérifiez l’adresse.',
+    rejected: 'Non distribué. Vérifiez l’adresse.',
     deferred: 'Boîte indisponible. Réessayez plus tard.',
     smtp_unavailable: 'Service d’envoi indisponible',
   },
@@ -87,6 +86,8 @@ export const campaigns: typeof english = {
     uncheckAll: 'Tout décocher',
     emptyTitle: 'Ce segment est encore vide',
     emptyMessage: 'Choisissez un autre segment, ou complétez celui-ci.',
+    noneSelectable:
+      'Personne ici ne peut le recevoir. Ouvrez un contact pour ajouter son e-mail, ou changez de segment.',
     import: 'Importer des contacts',
     unsubscribedError: 'Impossible d’afficher les désinscriptions. Elles seront tout de même respectées.',
   },
@@ -117,7 +118,6 @@ export const campaigns: typeof english = {
       referral_request: 'Recommandation',
     },
     toneLabel: 'Ton',
-    tone: { friendly: 'Amical (tu)', formal: 'Formel (vous)' },
     submit: 'Rédiger l’e-mail',
     replaced: 'Votre texte a été remplacé.',
   },
@@ -143,7 +143,7 @@ export const campaigns: typeof english = {
     failedTitle: 'L’envoi a échoué.',
     unavailableMessage:
       'Le service était indisponible. Un nouvel essai ne concerne que les personnes qui n’ont rien reçu.',
-    rejectedMessage: 'Tous les e-mails ont été refusés. Vérifiez les adresses, puis réessayez.',
+    rejectedMessage: 'Aucun e-mail n’a pu être distribué. Vérifiez les adresses, puis réessayez.',
     sent: 'Envoyés',
     failed: 'Échecs',
     skipped: 'Annulés',

@@ -103,6 +103,17 @@ describe('the composer', () => {
     expect(screen.getByText('1 without email · 1 unsubscribed · 1 unticked')).toBeOnTheScreen();
   });
 
+  it('says what to do when nobody in the segment can be emailed', async () => {
+    const emails = [anne.email, bruno.email, claire.email];
+
+    await renderCampaigns({
+      path: '/campaigns/new',
+      handlers: { 'GET /unsubscribed-emails': () => ({ emails }) },
+    });
+
+    expect(await screen.findByText(/^Nobody here can be emailed/)).toBeOnTheScreen();
+  });
+
   it('refuses a placeholder that would not be filled in', async () => {
     await renderMessageStep();
     await fillField('Message', 'Hello {name},');
@@ -151,7 +162,65 @@ describe('the composer', () => {
   });
 });
 
+describe('a draft that the server does not take', () => {
+  async function saveChangedDraft(status, code) {
+    await renderMessageStep({ handlers: { [`PUT ${CAMPAIGN_PATH}`]: createFailingHandler(status, code) } });
+    await fillField('Subject', 'Changed');
+    await pressControl('Save draft');
+  }
+
+  it.each([
+    [403, 'plan_required'],
+    [500, 'internal_error'],
+  ])('is saved on the phone after %i %s', async (status, code) => {
+    await saveChangedDraft(status, code);
+
+    expect(await screen.findByRole('button', { name: 'Changed, Draft on this phone' })).toBeOnTheScreen();
+  });
+
+  it('shows an error when another device has sent the campaign', async () => {
+    await saveChangedDraft(409, 'campaign_not_editable');
+
+    expect(screen.getByText('This campaign has been sent and can no longer be changed.')).toBeOnTheScreen();
+  });
+});
+
+describe('a plan that ends while the composer is open', () => {
+  let app;
+
+  async function syncProUntil(proUntil) {
+    app.api.records = { ...app.api.records, profile: { ...app.api.records.profile, proUntil } };
+    await app.setAppState('active');
+  }
+
+  beforeEach(async () => {
+    app = await renderMessageStep({ path: '/campaigns/new' });
+    await fillField('Subject', 'Spring news');
+    await syncProUntil(null);
+  });
+
+  it('leaves the typed text readable', () => {
+    expect(screen.getByText('Spring news')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text for after a purchase', async () => {
+    await syncProUntil('2100-01-01T00:00:00.000Z');
+
+    expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Spring news');
+  });
+});
+
 describe('the preview', () => {
+  it('stays open on Back while the campaign is being queued', async () => {
+    await renderPreviewStep({ handlers: { 'POST /campaigns': () => new Promise(() => undefined) } });
+    await pressControl(CONSENT_LABEL, 'checkbox');
+    await pressControl('Send to 2 people');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
+  });
+
   it('shows the message of the next recipient', async () => {
     await renderPreviewStep();
 
@@ -220,7 +289,7 @@ describe('the results', () => {
     await renderCampaigns({ path: CAMPAIGN_PATH, campaign: PARTLY_FAILED });
 
     expect(
-      screen.getByRole('button', { name: 'Bruno Petit, Refused. Check the address.' }),
+      screen.getByRole('button', { name: 'Bruno Petit, Not delivered. Check the address.' }),
     ).toBeOnTheScreen();
   });
 

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ListCardItem } from '@/components/Card';
 import { Column } from '@/components/Layout';
@@ -80,6 +81,9 @@ export function AudienceStep({ composer, audience }: { composer: Composer; audie
       <OfflineBanner />
       <QueryErrorBanner query={unsubscribedQuery} message={t('campaigns.audience.unsubscribedError')} />
       <AudienceSummary segment={segment} entries={entries} recipientCount={recipientCount} />
+      {entries.every(({ blockReason }) => blockReason !== null) && (
+        <Banner icon="information-circle-outline" message={t('campaigns.audience.noneSelectable')} />
+      )}
       <SearchField value={query} onChangeText={setQuery} placeholder={t('campaigns.audience.search')} />
       {selectableIds.length > 0 && (
         <SectionHeader title={t('campaigns.audience.listTitle')} action={toggleAllAction} />
@@ -95,7 +99,7 @@ export function AudienceStep({ composer, audience }: { composer: Composer; audie
         <Button
           label={t('common.continue')}
           disabled={recipientCount === 0}
-          onPress={() => composer.setStep('message')}
+          onPress={() => composer.changeStep('message')}
         />
       }
     >

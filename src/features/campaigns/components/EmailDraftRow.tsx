@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { openSheet } from '@/components/sheets/sheetStore';
 import { hideToast, showToast } from '@/components/Toast';
 import { useIsOnline } from '@/sync/hooks';
-import type { CampaignForm } from '../campaignForm';
+import { hasText, type CampaignForm } from '../campaignForm';
 import { EmailDraftSheet, type EmailDraftOptions, type EmailDraftResult } from './EmailDraftSheet';
 
 /** Fills the subject and the body of `form` with a draft from the server. */
@@ -29,7 +29,7 @@ export function EmailDraftRow({ form }: { form: CampaignForm }): ReactNode {
     if (!result) return;
     setLastOptions(result.options);
     replaceText(result.draft);
-    if (content.subject === '' && content.body === '') return;
+    if (!hasText(content)) return;
     showToast({
       message: t('campaigns.draft.replaced'),
       action: { label: t('common.undo'), onPress: () => replaceText(content) },

@@ -11,15 +11,14 @@ import type { DraftResponse } from '@/features/drafts/api/draftsApi';
 import { useDraftRequest } from '@/features/drafts/hooks/useDraftRequest';
 import { openPaywall } from '@/features/plans/paywallRoute';
 import { getErrorMessage } from '@/features/sync/hooks/useErrorHandler';
+import { getDefaultTone } from '@/features/tasks/messages';
+import { DRAFT_TONES, EMAIL_PURPOSES, type DraftTone, type EmailPurpose } from '@domain/drafts';
 import type { CampaignContent } from '../api/campaignsApi';
 import { useAllowance } from '../hooks/useAllowance';
 
-const PURPOSES = ['check_in', 'thanks', 'meeting', 'referral_request'] as const;
-const TONES = ['friendly', 'formal'] as const;
-
 export interface EmailDraftOptions {
-  purpose: (typeof PURPOSES)[number];
-  tone: (typeof TONES)[number];
+  purpose: EmailPurpose;
+  tone: DraftTone;
 }
 
 export interface EmailDraftResult {
@@ -33,16 +32,13 @@ interface EmailDraftSheetProps {
   onClose: (result?: EmailDraftResult) => void;
 }
 
-/** In French the friendly tone says tu, which suits only the close circle and the team. */
-function getDefaultOptions({ segment }: CampaignContent): EmailDraftOptions {
-  return { purpose: 'check_in', tone: segment === 'close' || segment === 'team' ? 'friendly' : 'formal' };
-}
-
 export function EmailDraftSheet({ content, initialOptions, onClose }: EmailDraftSheetProps): ReactNode {
   const { t } = useTranslation();
   const { remainingCount } = useAllowance('aiUses');
   const draftRequest = useDraftRequest();
-  const [options, setOptions] = useState(initialOptions ?? getDefaultOptions(content));
+  const [options, setOptions] = useState<EmailDraftOptions>(
+    initialOptions ?? { purpose: 'check_in', tone: getDefaultTone(content) },
+  );
 
   function requestDraft(): void {
     draftRequest.mutate(
@@ -80,14 +76,14 @@ export function EmailDraftSheet({ content, initialOptions, onClose }: EmailDraft
       {header}
       <Field label={t('campaigns.draft.purposeLabel')}>
         <ChipGroup
-          options={PURPOSES.map((value) => ({ value, label: t(`campaigns.draft.purpose.${value}`) }))}
+          options={EMAIL_PURPOSES.map((value) => ({ value, label: t(`campaigns.draft.purpose.${value}`) }))}
           value={options.purpose}
           onChange={(purpose) => setOptions({ ...options, purpose })}
         />
       </Field>
       <Field label={t('campaigns.draft.toneLabel')}>
         <SegmentedControl
-          options={TONES.map((value) => ({ value, label: t(`campaigns.draft.tone.${value}`) }))}
+          options={DRAFT_TONES.map((value) => ({ value, label: t(`drafts.tones.${value}`) }))}
           value={options.tone}
           onChange={(tone) => setOptions({ ...options, tone })}
         />

@@ -35,7 +35,7 @@ export function MessageStep({ composer }: { composer: Composer }): ReactNode {
   function openPreview(): void {
     // The Undo of an AI draft must not replace the text after it has been validated.
     hideToast();
-    composer.setStep('preview');
+    composer.changeStep('preview');
   }
 
   const footer = (

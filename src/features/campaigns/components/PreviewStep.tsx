@@ -39,7 +39,7 @@ export function PreviewStep({ composer, audience }: { composer: Composer; audien
         segment={content.segment}
         entries={audience.entries}
         recipientCount={recipients.length}
-        onPress={() => composer.setStep('audience')}
+        onPress={() => composer.changeStep('audience')}
       />
       <MessagePreview
         content={content}

@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { CheckCircle } from '@/components/CheckCircle';
+import { Checkbox } from '@/components/Checkbox';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/i18n/formatters';
 import { useIsOnline } from '@/sync/hooks';
-import { SIZES } from '@/theme/tokens';
 import { useAllowance } from '../hooks/useAllowance';
 import type { Composer } from '../hooks/useComposer';
 
@@ -33,18 +31,11 @@ export function SendFooter({ composer, recipientCount }: SendFooterProps): React
 
   return (
     <>
-      <Touchable
-        role="checkbox"
-        aria-checked={isConsentConfirmed}
+      <Checkbox
         label={t('campaigns.preview.consent')}
-        hitSlop={4}
-        onPress={() => setIsConsentConfirmed(!isConsentConfirmed)}
-      >
-        <Row gap={12} style={{ minHeight: SIZES.chip }}>
-          <CheckCircle isChecked={isConsentConfirmed} />
-          <Text flex={1}>{t('campaigns.preview.consent')}</Text>
-        </Row>
-      </Touchable>
+        isChecked={isConsentConfirmed}
+        onChange={setIsConsentConfirmed}
+      />
       {isSubmitted && !isConsentConfirmed && (
         <Text role="alert" variant="caption" color="red">
           {t('campaigns.preview.consentRequired')}
@@ -55,7 +46,7 @@ export function SendFooter({ composer, recipientCount }: SendFooterProps): React
           label={t('common.edit')}
           variant="secondary"
           disabled={composer.isQueuing}
-          onPress={() => composer.setStep('message')}
+          onPress={() => composer.changeStep('message')}
         />
         <Button
           flex={1}

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Session } from '@/session/SessionManager';
 import { useSession } from '@/session/useSession';
 import { useIsOnline } from '@/sync/hooks';
 import {
@@ -8,6 +9,7 @@ import {
   type Campaign,
   type CampaignDetail,
 } from '../api/campaignsApi';
+import { buildCampaignListItems } from '../campaignListItems';
 import { readLocalDrafts, type LocalDraft } from '../localDrafts';
 
 const POLL_INTERVAL_MS = 1_500;
@@ -60,4 +62,11 @@ export function useUnsubscribedEmails(): UseQueryResult<string[]> {
 export function useLocalDrafts(): UseQueryResult<LocalDraft[]> {
   const { storage } = useSession();
   return useQuery({ queryKey: LOCAL_DRAFTS_KEY, queryFn: () => readLocalDrafts(storage) });
+}
+
+/** Counts the drafts that the list marks as local, which leaves out a copy of a campaign that has been sent. */
+export async function countLocalDrafts({ queryClient, storage }: Session): Promise<number> {
+  const campaigns = queryClient.getQueryData<Campaign[]>(CAMPAIGNS_KEY) ?? [];
+  const items = buildCampaignListItems(campaigns, await readLocalDrafts(storage));
+  return items.filter((item) => item.type === 'draft' && item.hasLocalChanges).length;
 }

@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { openMenu } from '@/components/sheets/openMenu';
 import { showToast } from '@/components/Toast';
+import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { useErrorHandler } from '@/features/sync/hooks/useErrorHandler';
 import { goBack } from '@/utils/navigation';
 import { postCampaign, type CampaignContent } from '../api/campaignsApi';
@@ -27,11 +28,12 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 export interface Composer {
   form: CampaignForm;
   content: CampaignContent;
+  isReadOnly: boolean;
   canSave: boolean;
   step: ComposerStep;
   isSaving: boolean;
   isQueuing: boolean;
-  setStep: (step: ComposerStep) => void;
+  changeStep: (step: ComposerStep) => void;
   /** Leaves the screen from the first step. */
   openPreviousStep: () => void;
   saveDraft: () => Promise<void>;
@@ -41,6 +43,7 @@ export interface Composer {
 export function useComposer(initialDraft: InitialDraft): Composer {
   const navigation = useNavigation();
   const handleError = useErrorHandler();
+  const isReadOnly = !useEntitlements().hasProAccess;
   const { isQueuing, queueMail } = useQueueRequest();
   const [step, setStep] = useState<ComposerStep>('audience');
   const [isSaving, setIsSaving] = useState(false);
@@ -50,7 +53,12 @@ export function useComposer(initialDraft: InitialDraft): Composer {
   const content = useWatch({ control: form.control, compute: (values: CampaignContent) => values });
   const hasChanges = hasContentChanges(content, initialDraft.content);
   const draftStorage = useDraftStorage(initialDraft, content, hasChanges);
-  const previousStep = COMPOSER_STEPS[COMPOSER_STEPS.indexOf(step) - 1];
+  const previousStep = isReadOnly ? undefined : COMPOSER_STEPS[COMPOSER_STEPS.indexOf(step) - 1];
+
+  /** The step is fixed while the campaign is being queued, so that its content cannot be edited or discarded. */
+  function changeStep(newStep: ComposerStep): void {
+    if (!isQueuing) setStep(newStep);
+  }
 
   function leaveScreen(navigate: () => void): void {
     isLeavingAllowed.current = true;
@@ -109,7 +117,7 @@ export function useComposer(initialDraft: InitialDraft): Composer {
   usePreventRemove(hasChanges || previousStep !== undefined, ({ data: { action } }) => {
     const navigate = (): void => navigation.dispatch(action);
     if (isLeavingAllowed.current) navigate();
-    else if (previousStep && BACK_ACTION_TYPES.includes(action.type)) setStep(previousStep);
+    else if (previousStep && BACK_ACTION_TYPES.includes(action.type)) changeStep(previousStep);
     else if (hasChanges) void confirmLeaving(navigate);
     else navigate();
   });
@@ -117,12 +125,13 @@ export function useComposer(initialDraft: InitialDraft): Composer {
   return {
     form,
     content,
+    isReadOnly,
     canSave: hasChanges || initialDraft.localDraft !== null,
     step,
     isSaving,
     isQueuing,
-    setStep,
-    openPreviousStep: () => (previousStep ? setStep(previousStep) : goBack()),
+    changeStep,
+    openPreviousStep: () => (previousStep ? changeStep(previousStep) : goBack()),
     saveDraft: () => saveAndLeave(() => router.dismissTo('/campaigns')),
     sendCampaign,
   };

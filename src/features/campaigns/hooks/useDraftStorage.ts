@@ -13,7 +13,7 @@ const AUTOSAVE_DELAY_MS = 500;
 type SaveLocation = 'server' | 'phone';
 
 interface DraftStorage {
-  /** Falls back to the phone when the server is unreachable. */
+  /** Falls back to the phone when the server does not take the draft. */
   saveDraft: () => Promise<SaveLocation>;
   discardChanges: () => Promise<void>;
   removeLocalDraft: () => Promise<void>;
@@ -50,13 +50,13 @@ export function useDraftStorage(
 
   useEffect(() => () => void queryClient.invalidateQueries({ queryKey: LOCAL_DRAFTS_KEY }), [queryClient]);
 
-  /** Resolves to false when the server is unreachable. */
+  /** Resolves to false after a failure, except for a sent campaign, whose local copy would never be listed. */
   async function saveOnServer(): Promise<boolean> {
     try {
       await putDraft(httpClient, id, content);
     } catch (error) {
-      if (getApiErrorCode(error) === 'network_error') return false;
-      throw error;
+      if (getApiErrorCode(error) === 'campaign_not_editable') throw error;
+      return false;
     }
     await queryClient.invalidateQueries({ queryKey: CAMPAIGNS_KEY });
     return true;

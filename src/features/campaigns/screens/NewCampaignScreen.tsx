@@ -1,10 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
-import { LockedModule } from '@/features/plans/components/LockedModule';
-import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { useSession } from '@/session/useSession';
 import { createId } from '@/utils/ids';
 import type { Campaign } from '../api/campaignsApi';
@@ -14,10 +9,8 @@ import { getCampaignKey } from '../hooks/useCampaignQueries';
 
 /** The `sourceId` parameter copies the segment and the text of a campaign that is already loaded. */
 export function NewCampaignScreen(): ReactNode {
-  const { t } = useTranslation();
   const { sourceId } = useLocalSearchParams<{ sourceId?: string }>();
   const { engine, queryClient } = useSession();
-  const { hasProAccess } = useEntitlements();
 
   const [initialDraft] = useState((): InitialDraft => {
     const source = sourceId ? queryClient.getQueryData<Campaign>(getCampaignKey(sourceId)) : undefined;
@@ -30,10 +23,5 @@ export function NewCampaignScreen(): ReactNode {
     return { id: createId(), content, localDraft: null };
   });
 
-  if (hasProAccess) return <CampaignComposer initialDraft={initialDraft} />;
-  return (
-    <Screen header={<Header title={t('campaigns.title')} />}>
-      <LockedModule module="campaigns" />
-    </Screen>
-  );
+  return <CampaignComposer initialDraft={initialDraft} />;
 }
