@@ -24,6 +24,15 @@ function storeOutbox(device, agent, requestLists) {
   );
 }
 
+function storeCampaignDraft(device, agent) {
+  const content = { segment: 'client', subject: 'Spring news', body: '', excludedContactIds: [] };
+  const draft = { id: randomUUID(), updatedAt: new Date().toISOString(), content };
+  return device.page.addInitScript(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`user/${agent.profile.id}/campaignDraft/${draft.id}`, JSON.stringify(draft)],
+  );
+}
+
 function createContactRequest(fields) {
   const input = {
     id: randomUUID(),
@@ -132,19 +141,20 @@ test('Unsynced changes', async ({ device, captureScreen, t }) => {
     ],
     [LONG_NAME, 'Inès Roux', 'Paul Girard'].map((name) => createContactRequest({ name, email: 'contact@' })),
   ]);
+  await storeCampaignDraft(device, agent);
   await device.launchApp(agent);
   await device.getControl(t('sync.review')).waitFor();
   await device.setOffline(true);
   await device.tapControl(t('tasks.doneLabel', { name: 'Marc Delorme' }));
   await device.tapControl(t('common.tabs.more'), 'tab');
   await device.tapControl(t('account.signOut.action'));
-  await captureScreen('sign-out-unsynced', device.getControl(t('account.signOut.review')));
-  await device.tapControl(t('account.signOut.review'));
+  await captureScreen('sign-out-unsynced', device.getText(t('account.signOut.reviewDrafts')));
+  await device.tapControl(new RegExp(t('account.signOut.reviewChanges')));
   await captureScreen('unsynced-rejected', device.getText(note));
   await device.scrollToElement(device.getText(note));
   await captureScreen('unsynced-several', device.getText(LONG_NAME));
   await device.scrollToElement(device.getText(t('unsyncedChanges.actions.touch.create')));
   await captureScreen('unsynced-waiting', device.getText(t('unsyncedChanges.actions.touch.create')));
   await device.getControl(t('unsyncedChanges.discard')).last().tap();
-  await captureScreen('unsynced-discard', device.getText(t('unsyncedChanges.discardMessage')));
+  await captureScreen('unsynced-discard', device.getText(t('unsyncedChanges.discardMessage', { count: 1 })));
 });

@@ -32,13 +32,14 @@ export const account: typeof english = {
     title: 'Se déconnecter ?',
     message:
       'Tout est enregistré dans votre compte. Vos données sont retirées de ce téléphone jusqu’à votre prochaine connexion.',
-    unsyncedTitle_one: '{{count}} modification n’est pas enregistrée',
-    unsyncedTitle_other: '{{count}} modifications ne sont pas enregistrées',
-    unsyncedMessage_one:
-      'Elle n’existe que sur ce téléphone et sera perdue si vous vous déconnectez maintenant.',
-    unsyncedMessage_other:
-      'Elles n’existent que sur ce téléphone et seront perdues si vous vous déconnectez maintenant.',
-    review: 'Voir les modifications',
+    unsyncedTitle: 'Tout n’est pas enregistré',
+    unsyncedMessage: 'Ce qui suit n’existe que sur ce téléphone et sera perdu si vous vous déconnectez.',
+    changeCount_one: '{{count}} modification en attente',
+    changeCount_other: '{{count}} modifications en attente',
+    reviewChanges: 'Voir les modifications',
+    draftCount_one: '{{count}} brouillon de campagne',
+    draftCount_other: '{{count}} brouillons de campagne',
+    reviewDrafts: 'Voir les campagnes',
     confirmAnyway: 'Se déconnecter quand même',
   },
   deletion: {

@@ -43,15 +43,17 @@ describe('the daily reminder', () => {
     expect(reminders.scheduledReminders).toEqual([]);
   });
 
-  it('is rescheduled after Done, but not during the tap', async () => {
+  it.each([
+    ['is not rescheduled during a tap on Done', 0, 30],
+    ['is rescheduled shortly after Done', DEBOUNCE_DELAY_MS, 0],
+  ])('%s', async (_name, delayMs, expectedCount) => {
     const { reminders } = await renderEnabledReminder();
     await pressControl('Back');
 
     await pressControl('Done: Marc Delorme');
-    expect(reminders.scheduledReminders).toHaveLength(30);
+    await advanceTime(delayMs);
 
-    await advanceTime(DEBOUNCE_DELAY_MS);
-    expect(reminders.scheduledReminders).toEqual([]);
+    expect(reminders.scheduledReminders).toHaveLength(expectedCount);
   });
 
   it('is rescheduled at once when the app leaves the foreground', async () => {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { createTestContact, createTestProperty, createTestRecords } from '../../support/factories';
+import { writeLocalDraft } from '@/features/campaigns/localDrafts';
+import { createTestContact, createTestProperty, createTestRecords, TEST_TIME } from '../../support/factories';
 import { createApiError } from '../../support/FakeApi';
 import { advanceTime, fillField, pressControl, renderApp } from '../../support/renderApp';
 
@@ -87,6 +88,15 @@ describe('Unsynced changes', () => {
     await renderRejectedChanges([FOLLOW_UP]);
 
     await pressControl('Discard');
+    await pressControl('Discard');
+
+    expect(screen.getByText('All changes saved')).toBeOnTheScreen();
+  });
+
+  it('discards all rejected changes after one confirmation', async () => {
+    await renderRejectedChanges([FOLLOW_UP, createPriceUpdate(280_000)]);
+
+    await pressControl('Discard all');
     await pressControl('Discard');
 
     expect(screen.getByText('All changes saved')).toBeOnTheScreen();
@@ -190,6 +200,14 @@ describe('Export', () => {
 });
 
 describe('Sign out', () => {
+  async function renderLocalDraft() {
+    const app = await renderApp({ path: '/more' });
+    const { storage } = app.runtime.sessionManager.store.getState().session;
+    const content = { segment: 'client', subject: 'Spring news', body: '', excludedContactIds: [] };
+    await writeLocalDraft(storage, 'draft', { id: 'draft', updatedAt: TEST_TIME, content });
+    return app;
+  }
+
   it('sends the waiting changes first', async () => {
     const { api } = await renderPendingChanges([FOLLOW_UP], '/more');
     api.isReachable = true;
@@ -207,7 +225,24 @@ describe('Sign out', () => {
 
     await pressControl('Sign out');
 
-    expect(screen.getByText('1 change is not saved yet')).toBeOnTheScreen();
+    expect(screen.getByText('1 unsynced change')).toBeOnTheScreen();
+  });
+
+  it('warns about a campaign draft that is only on the phone', async () => {
+    await renderLocalDraft();
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText('1 campaign draft')).toBeOnTheScreen();
+  });
+
+  it('leads from the warning to the campaign drafts', async () => {
+    const { getPath } = await renderLocalDraft();
+    await pressControl('Sign out');
+
+    await pressControl('1 campaign draft, Open Campaigns');
+
+    expect(getPath()).toBe('/campaigns');
   });
 
   it('works offline after the warning', async () => {

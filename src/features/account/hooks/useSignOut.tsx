@@ -3,14 +3,19 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { confirmAction } from '@/components/sheets/confirmAction';
 import { openSheet } from '@/components/sheets/sheetStore';
+import { countLocalDrafts } from '@/features/campaigns/hooks/useCampaignQueries';
 import { useErrorHandler } from '@/features/sync/hooks/useErrorHandler';
 import { countUnsyncedEntries } from '@/features/unsyncedChanges/syncStatus';
 import { useRuntime } from '@/runtime';
 import { useSession } from '@/session/useSession';
-import { UnsyncedWarningSheet, type UnsyncedWarningChoice } from '../components/UnsyncedWarningSheet';
+import {
+  UnsyncedWarningSheet,
+  type UnsyncedCounts,
+  type UnsyncedWarningChoice,
+} from '../components/UnsyncedWarningSheet';
 
-async function confirmSignOut(unsyncedCount: number): Promise<boolean> {
-  if (unsyncedCount === 0) {
+async function confirmSignOut(counts: UnsyncedCounts): Promise<boolean> {
+  if (counts.changeCount === 0 && counts.draftCount === 0) {
     return confirmAction({
       title: t('account.signOut.title'),
       message: t('account.signOut.message'),
@@ -18,16 +23,18 @@ async function confirmSignOut(unsyncedCount: number): Promise<boolean> {
     });
   }
   const choice = await openSheet<UnsyncedWarningChoice>((closeSheet) => (
-    <UnsyncedWarningSheet count={unsyncedCount} onChoose={closeSheet} />
+    <UnsyncedWarningSheet {...counts} onChoose={closeSheet} />
   ));
-  if (choice === 'review') router.navigate('/unsynced-changes');
+  if (choice === 'reviewChanges') router.navigate('/unsynced-changes');
+  if (choice === 'reviewDrafts') router.navigate('/campaigns');
   return choice === 'signOut';
 }
 
 /** `signOut` first tries to send the pending changes, during which `isSyncing` is true. */
 export function useSignOut(): { signOut: () => Promise<void>; isSyncing: boolean } {
-  const { sessionManager } = useRuntime();
-  const { engine } = useSession();
+  const { services, sessionManager } = useRuntime();
+  const session = useSession();
+  const { engine } = session;
   const handleError = useErrorHandler();
   const [isSyncing, setIsSyncing] = useState(false);
 
@@ -37,10 +44,15 @@ export function useSignOut(): { signOut: () => Promise<void>; isSyncing: boolean
       await engine.flushChanges();
       setIsSyncing(false);
     }
+    // Unreadable storage must not prevent signing out.
+    const draftCount = await countLocalDrafts(session).catch((error: unknown) => {
+      services.crashReporter.recordError(error);
+      return 0;
+    });
     // The sync can end an expired session. A sheet opened then would appear at the next sign-in.
     if (sessionManager.store.getState().session === null) return;
-    const isConfirmed = await confirmSignOut(countUnsyncedEntries(engine.store.getState()));
-    if (isConfirmed) await sessionManager.signOut().catch(handleError);
+    const changeCount = countUnsyncedEntries(engine.store.getState());
+    if (await confirmSignOut({ changeCount, draftCount })) await sessionManager.signOut().catch(handleError);
   }
 
   return { signOut, isSyncing };

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { CheckCircle } from '@/components/CheckCircle';
+import { Checkbox } from '@/components/Checkbox';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { Touchable } from '@/components/Touchable';
 import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { getErrorMessage } from '@/features/sync/hooks/useErrorHandler';
 import { useRuntime } from '@/runtime';
 import { useSession } from '@/session/useSession';
 import { useIsOnline } from '@/sync/hooks';
-import { SIZES } from '@/theme/tokens';
 import { requestAccountDeletion } from '../api/accountApi';
 import { DeletionConsequences } from '../components/DeletionConsequences';
 import { openExportSheet } from '../components/ExportSheet';
@@ -47,16 +45,11 @@ function DeletionFooter(): ReactNode {
       {isOnline && error && (
         <Banner icon="alert-circle-outline" tone="red" message={getErrorMessage(error)} />
       )}
-      <Touchable
-        role="checkbox"
-        aria-checked={isAcknowledged}
+      <Checkbox
         label={t('account.deletion.acknowledge')}
-        onPress={() => setIsAcknowledged(!isAcknowledged)}
-        style={styles.checkbox}
-      >
-        <CheckCircle isChecked={isAcknowledged} />
-        <Text flex={1}>{t('account.deletion.acknowledge')}</Text>
-      </Touchable>
+        isChecked={isAcknowledged}
+        onChange={setIsAcknowledged}
+      />
       <Button
         variant="danger"
         icon="trash-outline"
@@ -89,13 +82,4 @@ export function DeleteAccountScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { padding: 4 },
-  checkbox: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: 4,
-  },
-});
+const styles = StyleSheet.create({ heading: { padding: 4 } });
