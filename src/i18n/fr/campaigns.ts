@@ -47,7 +47,7 @@ export const campaigns: typeof english = {
     reset: 'Retour à {{limit}} le {{date}}',
     used_one: '{{used}} e-mail envoyé',
     used_other: '{{used}} e-mails envoyés',
-    uncapped: 'Votre offre est sans quota mensuel',
+    uncapped: 'Sans quota mensuel',
     afterSending: 'E-mails du mois, après l’envoi',
     exhausted: 'Votre quota du mois est atteint. Les envois reprennent le {{date}}.',
     insufficient_one:
@@ -65,8 +65,8 @@ export const campaigns: typeof english = {
   },
   audience: {
     title: 'Destinataires',
-    summary_one: '{{segment}} : {{recipients}} sur {{total}} le recevra',
-    summary_other: '{{segment}} : {{recipients}} sur {{total}} le recevront',
+    summary_one: '{{segment}} : envoi à {{recipients}} sur {{total}}',
+    summary_other: '{{segment}} : envoi à {{recipients}} sur {{total}}',
     nobodyOmitted: 'Tout le segment est inclus',
     omitted: {
       no_email_one: '{{count}} sans e-mail',

@@ -65,9 +65,9 @@ export const plans: typeof english = {
     },
     campaigns: {
       title: 'Écrivez à tout un segment',
-      message: 'Un seul e-mail, et chaque personne reçoit le sien.',
+      message: 'Chaque personne reçoit son propre e-mail.',
       first: 'Son prénom et votre signature',
-      second: 'Un brouillon pour démarrer, et un aperçu',
+      second: 'Un texte proposé, et un aperçu',
       third: 'Les désinscriptions gérées pour vous',
     },
   },

@@ -2,7 +2,7 @@ import type { unsyncedChanges as english } from '../en/unsyncedChanges';
 
 export const unsyncedChanges: typeof english = {
   title: 'Modifications en attente',
-  lastSynced: 'Dernière synchro : {{dateAndTime}}',
+  lastSynced: 'Synchro : {{dateAndTime}}',
   dateAndTime: '{{date}} à {{time}}',
   syncNow: 'Synchroniser',
   retryAll: 'Tout réessayer',
