@@ -6,11 +6,16 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 
-/** These share France's national numbering plan but have their own calling codes. */
-const FRENCH_OVERSEAS_COUNTRIES: CountryCode[] = ['RE', 'YT', 'GP', 'MQ', 'GF', 'PM'];
+/**
+ * These share France's national numbering plan but have their own calling codes. Saint Pierre and Miquelon is
+ * omitted, because its 6-digit local numbers would make a door code or a truncated number valid.
+ */
+const FRENCH_OVERSEAS_COUNTRIES: CountryCode[] = ['RE', 'YT', 'GP', 'MQ', 'GF'];
 
 /** The plus and 15 digits. The library accepts longer numbers for some countries. */
 const MAX_E164_LENGTH = 16;
+/** A shorter national number outside the known ranges is more likely a fragment than a new range. */
+const MIN_UNALLOCATED_DIGIT_COUNT = 9;
 
 function cleanPhoneInput(input: string): string {
   return input
@@ -37,18 +42,25 @@ function hasPossibleLength(phoneNumber: PhoneNumber): boolean {
   );
 }
 
-/** Returns the number in E.164, or null. A number with a calling code needs only a possible length, so new ranges pass. */
-export function normalizePhoneNumber(input: string, countryCode: string): string | null {
-  const text = cleanPhoneInput(input);
-  if (text.startsWith('+')) {
-    const phoneNumber = parsePhoneNumberFromString(text);
-    return phoneNumber && hasPossibleLength(phoneNumber) ? phoneNumber.number : null;
-  }
-  for (const country of getCandidateCountries(countryCode)) {
+function normalizeNationalNumber(text: string, countryCode: string): string | null {
+  const countries = getCandidateCountries(countryCode);
+  for (const country of countries) {
     const phoneNumber = parsePhoneNumberFromString(text, country);
     if (phoneNumber?.isValid() && hasPossibleLength(phoneNumber)) return phoneNumber.number;
   }
-  return null;
+  const unallocatedNumber = parsePhoneNumberFromString(text, countries[0]);
+  if (!unallocatedNumber || !hasPossibleLength(unallocatedNumber)) return null;
+  return unallocatedNumber.nationalNumber.length >= MIN_UNALLOCATED_DIGIT_COUNT
+    ? unallocatedNumber.number
+    : null;
+}
+
+/** Returns the number in E.164, or null. A possible length is enough, so that ranges newer than the metadata pass. */
+export function normalizePhoneNumber(input: string, countryCode: string): string | null {
+  const text = cleanPhoneInput(input);
+  if (!text.startsWith('+')) return normalizeNationalNumber(text, countryCode);
+  const phoneNumber = parsePhoneNumberFromString(text);
+  return phoneNumber && hasPossibleLength(phoneNumber) ? phoneNumber.number : null;
 }
 
 /** Names the cause for an input that `normalizePhoneNumber` rejects. */

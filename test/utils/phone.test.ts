@@ -57,6 +57,10 @@ describe('normalizePhoneNumber', () => {
     expect(normalizePhoneNumber('+33 6 39 98 12 34', 'FR')).toBe('+33639981234');
   });
 
+  it('accepts an unallocated range in national format', () => {
+    expect(normalizePhoneNumber('06 39 98 12 34', 'FR')).toBe('+33639981234');
+  });
+
   it('rejects a national number when the country is unknown', () => {
     expect(normalizePhoneNumber('0612345678', 'ZZ')).toBeNull();
   });
@@ -65,6 +69,7 @@ describe('normalizePhoneNumber', () => {
     ['empty text', ''],
     ['a word', 'inconnu'],
     ['a short code', '3949'],
+    ['a 6-digit fragment', '912 345'],
     ['a service code', '*123#'],
     ['a missing digit', '06 12 34 56 7'],
     ['a missing digit hidden by a trunk prefix', '+33 06 12 34 56 7'],
