@@ -26,7 +26,7 @@ export const today = {
   finishedPeople_one: '{{count}} person heard from you.',
   finishedPeople_other: '{{count}} people heard from you.',
   finishedWeek: 'That makes {{count}} this week.',
-  finishedWithoutTouches: 'Nobody is waiting to hear from you today.',
+  finishedWithoutTouches: 'Nobody in your network is due a check-in today.',
   weekAhead: 'The week ahead',
   actions_one: '{{count}} action',
   actions_other: '{{count}} actions',
@@ -37,5 +37,5 @@ export const today = {
   backlogToast: '{{count}} reminders spread over two weeks.',
   lockedTitle_one: '{{count}} seller follow-up is due',
   lockedTitle_other: '{{count}} seller follow-ups are due',
-  lockedCaption: 'Go Pro to act on them',
+  lockedCaption: 'Go Pro to follow up',
 };

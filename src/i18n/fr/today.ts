@@ -2,7 +2,7 @@ import type { today as english } from '../en/today';
 
 export const today: typeof english = {
   greeting: 'Bonjour {{name}}',
-  progress: '{{doneCount}} sur {{totalCount}}',
+  progress: 'Fait : {{doneCount}} sur {{totalCount}}',
   remaining: 'encore {{count}}',
   nothingDue: 'Rien de prévu aujourd’hui',
   onCadence: 'à jour',
@@ -29,7 +29,7 @@ export const today: typeof english = {
   finishedPeople_one: '{{count}} personne a eu de vos nouvelles.',
   finishedPeople_other: '{{count}} personnes ont eu de vos nouvelles.',
   finishedWeek: 'Cela fait {{count}} cette semaine.',
-  finishedWithoutTouches: 'Personne n’attend de vos nouvelles aujourd’hui.',
+  finishedWithoutTouches: 'Aucune prise de nouvelles n’est prévue aujourd’hui.',
   weekAhead: 'La semaine à venir',
   actions_one: '{{count}} action',
   actions_other: '{{count}} actions',
@@ -40,5 +40,5 @@ export const today: typeof english = {
   backlogToast: '{{count}} relances réparties sur deux semaines.',
   lockedTitle_one: '{{count}} relance vendeur en attente',
   lockedTitle_other: '{{count}} relances vendeurs en attente',
-  lockedCaption: 'Passez à Pro pour les traiter',
+  lockedCaption: 'Passez à Pro pour reprendre le suivi',
 };

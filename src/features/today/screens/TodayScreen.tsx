@@ -48,6 +48,7 @@ export function TodayScreen(): ReactNode {
     setExpandedGroups({ ...expandedGroups, [group]: !expandedGroups[group] });
   }
 
+  const lockedTasksRow = <LockedTasksRow taskCount={lockedTaskCount} />;
   const listHeader = (
     <Column gap={SPACING.cardGap}>
       <OfflineBanner />
@@ -59,6 +60,7 @@ export function TodayScreen(): ReactNode {
         </EmptyState>
       )}
       {isDayFinished && <FinishedDayCard activity={activity} />}
+      {isDayFinished && lockedTasksRow}
       <CoachCard />
       {isDayFinished && <WeekAheadCard groups={groups} />}
       {isDayFinished && <ReminderOffer />}
@@ -82,7 +84,7 @@ export function TodayScreen(): ReactNode {
         getItemType={(item) => item.type}
         renderItem={({ item }) => <TodayListRow item={item} onToggleGroup={toggleGroup} />}
         ListHeaderComponent={listHeader}
-        ListFooterComponent={<LockedTasksRow taskCount={lockedTaskCount} />}
+        ListFooterComponent={isDayFinished ? null : lockedTasksRow}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={{
