@@ -1,3 +1,4 @@
+import { countBySegment, type SegmentCounts } from '@/features/contacts/segmentCounts';
 import { DEFAULT_CADENCE_DAYS, hasReminders } from '@domain/cadence';
 import type { CalendarDate } from '@domain/dates';
 import { distributeDueDates } from '@domain/dueDateDistribution';
@@ -14,19 +15,11 @@ export type PlannedContact = Pick<
   'name' | 'phoneE164' | 'email' | 'notes' | 'birthday' | 'segment' | 'nextDueAt'
 >;
 
-export type SegmentCounts = Partial<Record<Segment, number>>;
-
 export interface ImportSummary {
   contactCount: number;
   segmentCounts: SegmentCounts;
   dueTodayCount: number;
   missingPhoneCount: number;
-}
-
-export function countBySegment(items: readonly { segment: Segment }[]): SegmentCounts {
-  const counts: SegmentCounts = {};
-  for (const { segment } of items) counts[segment] = (counts[segment] ?? 0) + 1;
-  return counts;
 }
 
 /** Gives each selected person a first due date within their cadence, around those of `existingContacts`. */

@@ -33,12 +33,6 @@ export function filterBySegment(contacts: readonly Contact[], filter: SegmentFil
   return filter === 'all' ? contacts : contacts.filter((contact) => contact.segment === filter);
 }
 
-export function countBySegment(contacts: readonly Contact[]): Record<Segment, number> {
-  const counts = { close: 0, client: 0, partner: 0, prospect: 0, wider: 0, team: 0, recruitment: 0 };
-  for (const contact of contacts) counts[contact.segment] += 1;
-  return counts;
-}
-
 export function countOverdueContacts(contacts: readonly Contact[], today: CalendarDate): number {
   return contacts.filter((contact) => hasReminders(contact) && contact.nextDueAt < today).length;
 }

@@ -1,9 +1,4 @@
-import {
-  countBySegment,
-  countOverdueContacts,
-  parseSegment,
-  sortContacts,
-} from '@/features/network/contactList';
+import { countOverdueContacts, parseSegment, sortContacts } from '@/features/network/contactList';
 import { createTestContact, TEST_DATE } from '../../support/factories';
 
 function sortNamesByDueDate(fieldsList) {
@@ -45,20 +40,6 @@ describe('countOverdueContacts', () => {
     [0, { nextDueAt: '2027-01-07', consentStatus: 'refused' }],
   ])('counts %i on 8 January for %j', (expected, fields) => {
     expect(countOverdueContacts([createTestContact(fields)], TEST_DATE)).toBe(expected);
-  });
-});
-
-it('counts the contacts of every segment', () => {
-  const contacts = ['client', 'team', 'client'].map((segment) => createTestContact({ segment }));
-
-  expect(countBySegment(contacts)).toEqual({
-    close: 0,
-    client: 2,
-    partner: 0,
-    prospect: 0,
-    wider: 0,
-    team: 1,
-    recruitment: 0,
   });
 });
 

@@ -10,11 +10,12 @@ import { NoResults } from '@/components/States';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { searchContacts } from '@/features/contacts/contactSearch';
+import { useSearchIndexing } from '@/features/contacts/hooks/useSearchIndexing';
+import { countBySegment } from '@/features/contacts/segmentCounts';
 import { SPACING } from '@/theme/tokens';
 import { SEGMENTS, type Segment } from '@domain/records';
 import type { ImportSelection } from '../hooks/useImportSelection';
 import type { ImportCandidate } from '../importCandidates';
-import { countBySegment } from '../importPlan';
 import { CandidateRow } from './CandidateRow';
 
 const DEFAULT_SEGMENT: Segment = 'wider';
@@ -59,6 +60,7 @@ export function CandidateList({
   const [activeSegment, setActiveSegment] = useState(DEFAULT_SEGMENT);
   const visibleCandidates = useMemo(() => searchContacts(candidates, query), [candidates, query]);
   const segmentCounts = countBySegment(selection.items);
+  useSearchIndexing(candidates);
 
   function handleQueryChange(text: string): void {
     setQuery(text);

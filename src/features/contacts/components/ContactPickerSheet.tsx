@@ -13,6 +13,7 @@ import { SIZES } from '@/theme/tokens';
 import { formatPhoneNumber } from '@/utils/phone';
 import { searchContacts, sortContactsByName } from '../contactSearch';
 import type { ContactSelection } from '../contactSelection';
+import { useSearchIndexing } from '../hooks/useSearchIndexing';
 import { ContactAvatar } from './ContactAvatar';
 import { NewContactSheet } from './NewContactSheet';
 
@@ -45,6 +46,7 @@ export function ContactPickerSheet({
   );
   const results = searchContacts(sortedContacts, query);
   const hiddenCount = results.length - MAX_VISIBLE_CONTACT_COUNT;
+  useSearchIndexing(sortedContacts);
 
   if (isCreating) return <NewContactSheet initialName={query} onSelect={onSelect} />;
   return (

@@ -1,7 +1,6 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { playSelectionHaptic } from '@/utils/haptics';
+import { useHardwareBack } from '@/utils/useHardwareBack';
 
 interface ListSelection {
   /** Null outside selection mode. */
@@ -15,18 +14,8 @@ interface ListSelection {
 /** Android Back ends the selection before it leaves the screen. */
 export function useListSelection(): ListSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = selectedIds !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  useHardwareBack(selectedIds === null ? undefined : endSelection);
 
   const setSelected = useCallback((ids: readonly string[], isSelected: boolean) => {
     playSelectionHaptic();
@@ -43,7 +32,7 @@ export function useListSelection(): ListSelection {
   return {
     selectedIds,
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
     setSelected,
   };
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
 import { searchContacts } from '@/features/contacts/contactSearch';
+import { useSearchIndexing } from '@/features/contacts/hooks/useSearchIndexing';
 import { useRemainingContactCount } from '@/features/plans/hooks/useEntitlements';
 import { openPaywall } from '@/features/plans/paywallRoute';
 import { useCollection } from '@/sync/hooks';
@@ -14,7 +15,6 @@ import { SelectionActions } from '../components/list/SelectionActions';
 import { SelectionHeader } from '../components/list/SelectionHeader';
 import { filterBySegment, sortContacts, type SortOrder } from '../contactList';
 import { useListSelection } from '../hooks/useListSelection';
-import { useSearchIndexing } from '../hooks/useSearchIndexing';
 import { useSegmentFilter } from '../hooks/useSegmentFilter';
 
 export function NetworkScreen(): ReactNode {

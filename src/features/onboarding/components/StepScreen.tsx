@@ -1,7 +1,6 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { HeaderRow } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +9,7 @@ import { StepBar } from '@/components/Progress';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { ANIMATION_DURATION_MS, SIZES, SPACING } from '@/theme/tokens';
+import { useHardwareBack } from '@/utils/useHardwareBack';
 
 const STEP_NUMBERS = [1, 2, 3] as const;
 
@@ -21,19 +21,6 @@ interface StepScreenProps {
   onBack?: () => void;
   footer: ReactNode;
   children: ReactNode;
-}
-
-function useHardwareBack(onBack: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 }
 
 /** False while the step fades in, when a press is the second tap of a double tap on the previous step. */

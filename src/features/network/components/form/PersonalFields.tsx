@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/forms/FormFields';
 import { SelectField } from '@/components/forms/SelectField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { FormContactField } from '@/features/contacts/components/FormContactField';
-import { getDefaultTone } from '@/features/tasks/messages';
+import { composeGreeting } from '@/features/tasks/messages';
 import { useFormatters } from '@/i18n/formatters';
 import { getFirstName } from '@domain/names';
 import { getBirthdayDate } from '../../birthdays';
@@ -15,20 +15,15 @@ import { pickBirthday } from './pickBirthday';
 
 function GreetingNameField({ control }: { control: ContactFormControl }): ReactNode {
   const { t } = useTranslation();
-  const [fullName, greetingName, segment] = useWatch({ control, name: ['name', 'greetingName', 'segment'] });
-  const firstName = getFirstName(fullName);
-  const name = greetingName.trim() || firstName;
-  const greeting =
-    name === null
-      ? t('tasks.greeting.withoutName')
-      : t(`tasks.greeting.${getDefaultTone({ segment })}`, { name });
+  const [name, greetingName, segment] = useWatch({ control, name: ['name', 'greetingName', 'segment'] });
+  const greeting = composeGreeting({ name, greetingName: greetingName.trim() || null, segment });
   return (
     <FormTextField
       control={control}
       name="greetingName"
       kind="name"
       label={t('network.form.greetingName')}
-      placeholder={firstName ?? t('common.optional')}
+      placeholder={getFirstName(name) ?? t('common.optional')}
       hint={t('network.form.greetingHint', { greeting })}
     />
   );

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { ChipBar, type ChipOption } from '@/components/Chips';
 import { Column } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
+import { countBySegment } from '@/features/contacts/segmentCounts';
 import { SPACING } from '@/theme/tokens';
 import { SEGMENTS, type Contact } from '@domain/records';
-import { countBySegment, type SegmentFilter } from '../../contactList';
+import type { SegmentFilter } from '../../contactList';
 
 interface ContactFiltersProps {
   query: string;
@@ -28,7 +29,11 @@ export function ContactFilters({
   const counts = countBySegment(searchResults);
   const options: ChipOption<SegmentFilter>[] = [
     { value: 'all', label: t('network.list.allSegments'), count: searchResults.length },
-    ...SEGMENTS.map((value) => ({ value, label: t(`terms.segmentGroup.${value}`), count: counts[value] })),
+    ...SEGMENTS.map((value) => ({
+      value,
+      label: t(`terms.segmentGroup.${value}`),
+      count: counts[value] ?? 0,
+    })),
   ];
   return (
     <Column gap={SPACING.cardGap} style={styles.filters}>

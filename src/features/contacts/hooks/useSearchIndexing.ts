@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
-import { indexContacts } from '@/features/contacts/contactSearch';
-import type { Contact } from '@domain/records';
+import { indexContacts, type SearchableContact } from '../contactSearch';
 
 const BATCH_SIZE = 200;
 
 /** Indexes `contacts` in small batches between frames, so that the first keystroke is as fast as the others. */
-export function useSearchIndexing(contacts: readonly Contact[]): void {
+export function useSearchIndexing(contacts: readonly SearchableContact[]): void {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     function scheduleBatch(startIndex: number): void {
