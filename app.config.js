@@ -3,10 +3,11 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#047857';
 const APPLICATION_ID = 'app.keyfolk';
 
-// The Firebase plugins fail without the Google services files.
+// The Firebase plugins fail for a platform without its Google services file, and an Android app that has the
+// file but not the Crashlytics plugin crashes at start-up.
 const crashlyticsPlugins =
-  process.env.GOOGLE_SERVICES_JSON && process.env.GOOGLE_SERVICES_PLIST
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+  process.env.GOOGLE_SERVICES_JSON || process.env.GOOGLE_SERVICES_PLIST
+    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics', './plugins/withCrashlyticsPlist']
     : [];
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -35,7 +36,11 @@ module.exports = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    blockedPermissions: [
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
