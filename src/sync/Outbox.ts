@@ -1,4 +1,5 @@
-import type { RejectionCode } from '@domain/mutations/result';
+import { z } from 'zod';
+import { STATUS_BY_REJECTION_CODE, type RejectionCode } from '@domain/mutations/result';
 import type { Mutation } from '@domain/mutations/types';
 import { splitIntoBatches } from './batches';
 import type { UserStorage } from './UserStorage';
@@ -18,10 +19,26 @@ function getEntryKey(entry: OutboxEntry): string {
   return KEY_PREFIX + entry.sequenceNumber;
 }
 
+/** The server validates each mutation's `input`. */
+const storedEntrySchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  mutations: z.array(
+    z.object({
+      id: z.string(),
+      type: z.string(),
+      occurredAt: z.string(),
+      localDate: z.string(),
+      input: z.looseObject({}),
+    }),
+  ),
+  rejectionCode: z.enum(Object.keys(STATUS_BY_REJECTION_CODE)).nullable(),
+});
+
+/** A value that is corrupt or of another format is never replayed or sent. It stays stored until it is discarded. */
 function parseEntry(sequenceNumber: number, value: string | null): OutboxEntry {
   try {
-    const { mutations, rejectionCode }: OutboxEntry = JSON.parse(value ?? '');
-    return { sequenceNumber, mutations, rejectionCode };
+    const { mutations, rejectionCode } = storedEntrySchema.parse(JSON.parse(value ?? ''));
+    return { sequenceNumber, mutations, rejectionCode } as OutboxEntry;
   } catch {
     return { sequenceNumber, mutations: [], rejectionCode: 'unreadable_entry' };
   }

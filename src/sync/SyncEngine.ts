@@ -98,10 +98,16 @@ export class SyncEngine {
 
   /** Sends rejected entries again, in their original order. */
   async retryEntries(entries: OutboxEntry[]): Promise<void> {
-    const readableEntries = entries.filter((entry) => entry.rejectionCode !== 'unreadable_entry');
-    await this.updateOutbox(() =>
-      this.outbox.saveEntries(readableEntries.map((entry) => ({ ...entry, rejectionCode: null }))),
-    );
+    const sequenceNumbers = new Set(entries.map((entry) => entry.sequenceNumber));
+    await this.updateOutbox(() => {
+      // `entries` can be stale, and must not restore an entry that was discarded in the meantime.
+      const retriedEntries = this.outbox
+        .getRejectedEntries()
+        .filter(
+          (entry) => sequenceNumbers.has(entry.sequenceNumber) && entry.rejectionCode !== 'unreadable_entry',
+        );
+      return this.outbox.saveEntries(retriedEntries.map((entry) => ({ ...entry, rejectionCode: null })));
+    });
     await this.runSync();
   }
 

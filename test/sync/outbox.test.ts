@@ -170,6 +170,16 @@ describe('a write that the server rejects', () => {
     expect(server.records.contacts.get(contact.id).notes).toBe('Broker');
   });
 
+  it('is not restored by a Retry that follows Discard', async () => {
+    const { engine, listStorageKeys } = await submitRejectedWrite();
+    const { rejectedEntries } = engine.store.getState();
+    await engine.discardEntries(rejectedEntries);
+
+    await engine.retryEntries(rejectedEntries);
+
+    expect(listStorageKeys('/outbox/')).toEqual([]);
+  });
+
   it('leaves storage on Discard', async () => {
     const { engine, listStorageKeys } = await submitRejectedWrite();
 
@@ -199,9 +209,17 @@ describe('a stored entry', () => {
     expect(listContactNames(server.records)).toEqual(['Marc']);
   });
 
-  it('that is corrupt is listed as unreadable', async () => {
+  it.each([
+    ['is truncated', '{"mutat'],
+    [
+      'has another format version',
+      JSON.stringify({ formatVersion: 2, rejectionCode: null, mutations: [createContactMutation()] }),
+    ],
+    ['has no mutation list', '{"formatVersion":1,"rejectionCode":null}'],
+    ['has a malformed mutation', '{"formatVersion":1,"rejectionCode":null,"mutations":[null]}'],
+  ])('that %s is listed as unreadable', async (_description, storedValue) => {
     const { storage, restartEngine } = await startEngine();
-    storage.items.set(entryKey, '{"mutat');
+    storage.items.set(entryKey, storedValue);
 
     const { rejectedEntries } = (await restartEngine()).store.getState();
 
