@@ -16,4 +16,8 @@ export class FakeSharing implements Sharing {
   async shareJsonFile(fileName: string, json: string): Promise<void> {
     this.sharedFiles.push({ fileName, json });
   }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
 }

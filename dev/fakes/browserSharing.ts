@@ -15,4 +15,5 @@ export const browserSharing: Sharing = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  deleteSharedFiles: async () => undefined,
 };

@@ -6,6 +6,7 @@ import { createQueryClient } from '@/api/queryClient';
 import { createSyncApi } from '@/api/syncApi';
 import type { ApiSchema } from '@/api/types';
 import type { Services } from '@/services/services';
+import { RecordCache } from '@/sync/RecordCache';
 import { SerialQueue } from '@/sync/SerialQueue';
 import { SyncEngine } from '@/sync/SyncEngine';
 import { UserStorage } from '@/sync/UserStorage';
@@ -85,21 +86,27 @@ export class SessionManager {
   }
 
   private openSession(userId: string, token: string): void {
-    const isCurrentSession = (): boolean => this.store.getState().session === session;
     const storage = new UserStorage(this.services.storage, userId);
     const httpClient = createAuthenticatedClient(this.httpClient, token, () => {
-      // The outbox stays in storage and is sent when the same user signs in again.
-      void this.queue.runOperation(() =>
-        isCurrentSession() ? this.closeSession(session, 'expired') : undefined,
-      );
+      this.expireSession(session).catch((error: unknown) => this.services.crashReporter.recordError(error));
     });
     const reportError = (error: unknown): void => {
-      if (isCurrentSession()) this.services.crashReporter.recordError(error);
+      if (this.store.getState().session === session) this.services.crashReporter.recordError(error);
     };
     const engine = new SyncEngine({ api: createSyncApi(httpClient), storage, createId, reportError });
     const session: Session = { userId, engine, storage, httpClient, queryClient: createQueryClient() };
     this.store.setState({ status: 'signedIn', session });
     void engine.runSync();
+  }
+
+  /** Erases the cache. The outbox and other unsent work stay, until the same user signs in again. */
+  private expireSession(session: Session): Promise<void> {
+    return this.queue.runOperation(async () => {
+      if (this.store.getState().session !== session) return;
+      // `closeSession` closes the session's own storage.
+      const cache = new RecordCache(new UserStorage(this.services.storage, session.userId));
+      await Promise.all([this.closeSession(session, 'expired'), cache.removeSnapshot()]);
+    });
   }
 
   private async closeSession(session: Session, status: 'signedOut' | 'expired'): Promise<void> {
@@ -108,5 +115,6 @@ export class SessionManager {
     this.store.setState({ status, session: null });
     await this.services.storage.removeItem(USER_ID_KEY);
     await this.services.tokenStorage.deleteToken();
+    await this.services.sharing.deleteSharedFiles();
   }
 }

@@ -14,6 +14,7 @@ import { useRuntime } from '@/runtime';
 import { useSessionState } from '@/session/useSession';
 import { useSettings } from '@/settings/useSettings';
 import { FONTS } from '@/theme/tokens';
+import { useAppStateListener } from '@/utils/useAppStateListener';
 import { AppThemeProvider } from './AppThemeProvider';
 import { SCREEN_OPTIONS } from './navigatorOptions';
 import { useLanguageSetting } from './useLanguageSetting';
@@ -55,7 +56,7 @@ function RootNavigator(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const { sessionManager } = useRuntime();
+  const { sessionManager, services } = useRuntime();
   const { status } = useSessionState();
   const { isLoaded: areSettingsLoaded } = useSettings();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -65,6 +66,12 @@ export function RootLayout(): ReactNode {
   useEffect(() => {
     void sessionManager.restoreSession();
   }, [sessionManager]);
+  // iOS can start the app while the keychain is still locked.
+  useAppStateListener(() => void sessionManager.restoreSession());
+
+  useEffect(() => {
+    services.sharing.deleteSharedFiles().catch((error: unknown) => services.crashReporter.recordError(error));
+  }, [services]);
 
   if (status === 'loading' || !areSettingsLoaded || !(areFontsLoaded || fontError)) return null;
   return (

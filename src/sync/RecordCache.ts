@@ -94,7 +94,7 @@ export class RecordCache {
   ): Promise<void> {
     this.markChunksDirty(changes);
     this.isReplacementPending ||= isFullPull;
-    if (this.isReplacementPending) await this.removeChunks(KEY_PREFIX);
+    if (this.isReplacementPending) await this.removeSnapshot();
     for (const [collection, chunkIndexes] of this.dirtyChunks) {
       await this.writeChunks(collection, groupIntoChunks(records[collection].values(), chunkIndexes));
     }
@@ -102,6 +102,10 @@ export class RecordCache {
     await this.storage.writeItem(KEY_PREFIX + METADATA_KEY, JSON.stringify(metadata));
     this.dirtyChunks.clear();
     this.isReplacementPending = false;
+  }
+
+  removeSnapshot(): Promise<void> {
+    return this.removeChunks(KEY_PREFIX);
   }
 
   private async writeChunks(collection: Collection, chunks: Map<number, AnyRecord[]>): Promise<void> {

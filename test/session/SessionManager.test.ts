@@ -1,5 +1,5 @@
 import { SessionManager } from '@/session/SessionManager';
-import { createTestRecords } from '../support/factories';
+import { createTestRecords, TEST_OWNER_ID } from '../support/factories';
 import { createApiError, FakeApi } from '../support/FakeApi';
 import { createTestServices } from '../support/testServices';
 import { createContactRequest, listContactNames } from '../sync/engineSetup';
@@ -50,6 +50,15 @@ it('leaves nothing in storage after a sign-out during a sync', async () => {
   expect([...services.storage.items.keys()]).toEqual([]);
 });
 
+it('deletes a shared export at sign-out', async () => {
+  const { services, sessionManager } = await signIn();
+  await services.sharing.shareJsonFile('export.json', '{}');
+
+  await sessionManager.signOut();
+
+  expect(services.sharing.sharedFiles).toEqual([]);
+});
+
 it('sends the outbox in a background start', async () => {
   const { services, server, engine } = await signIn();
   engine.stopSyncing();
@@ -73,6 +82,12 @@ describe('after a 401', () => {
     const { sessionManager } = await expireSession();
 
     expect(sessionManager.store.getState()).toEqual({ status: 'expired', session: null });
+  });
+
+  it('keeps only the outbox in storage', async () => {
+    const { services } = await expireSession();
+
+    expect([...services.storage.items.keys()]).toEqual([`user/${TEST_OWNER_ID}/outbox/1`]);
   });
 
   it('sends the outbox when the same user signs in', async () => {
