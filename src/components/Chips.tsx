@@ -1,14 +1,12 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+import { calculateScrollOffset } from './scrollOffsets';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-
-/** How much of the previous chips stays visible beside the selected one. */
-const SCROLL_MARGIN = 110;
 
 export interface ChipOption<Value> {
   value: Value;
@@ -79,17 +77,29 @@ export function ChipGroup<Value extends string | number>({
 export function ChipBar<Value extends string>({ options, value, onChange }: ChipListProps<Value>): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollOffsets = useRef(new Map<Value | null, number>());
+  const viewport = useRef({ x: 0, width: 0 });
+  const chipLayouts = useRef(new Map<Value | null, LayoutRectangle>());
 
-  useEffect(() => {
-    const offset = scrollOffsets.current.get(value);
-    if (offset !== undefined) scrollViewRef.current?.scrollTo({ x: offset });
-  }, [value]);
+  const scrollToSelectedChip = useCallback(
+    ({ animated }: { animated: boolean }) => {
+      const chipLayout = chipLayouts.current.get(value);
+      if (!chipLayout || viewport.current.width === 0) return;
+      const x = calculateScrollOffset(chipLayout, viewport.current);
+      scrollViewRef.current?.scrollTo({ x, animated });
+    },
+    [value],
+  );
+
+  useEffect(() => scrollToSelectedChip({ animated: true }), [scrollToSelectedChip]);
+
+  function handleBarLayout(event: LayoutChangeEvent): void {
+    viewport.current.width = event.nativeEvent.layout.width;
+    scrollToSelectedChip({ animated: false });
+  }
 
   function handleChipLayout(chipValue: Value, event: LayoutChangeEvent): void {
-    const offset = Math.max(0, event.nativeEvent.layout.x - SCROLL_MARGIN);
-    scrollOffsets.current.set(chipValue, offset);
-    if (chipValue === value) scrollViewRef.current?.scrollTo({ x: offset, animated: false });
+    chipLayouts.current.set(chipValue, event.nativeEvent.layout);
+    if (chipValue === value) scrollToSelectedChip({ animated: false });
   }
 
   return (
@@ -99,6 +109,11 @@ export function ChipBar<Value extends string>({ options, value, onChange }: Chip
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={(event) => {
+        viewport.current.x = event.nativeEvent.contentOffset.x;
+      }}
+      onLayout={handleBarLayout}
       style={styles.bar}
       contentContainerStyle={styles.barContent}
     >

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
-import { RADII, SPACING } from '@/theme/tokens';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import { useTabBarInset } from './bottomInsets';
 import { Icon } from './Icon';
@@ -10,6 +11,8 @@ import { Text } from './Text';
 import { TextLink, type TextLinkProps } from './TextLink';
 
 const DEFAULT_DURATION_MS = 4_000;
+/** Clears a screen's footer, which sits on top of the keyboard. */
+const KEYBOARD_MARGIN = SIZES.button + 3 * SPACING.cardGap;
 
 interface ToastOptions {
   message: string;
@@ -50,8 +53,17 @@ function Toast({ message, isError, action }: ToastOptions): ReactNode {
 const TOAST_CONFIG: ToastConfig = { message: ({ isVisible, props }) => isVisible && <Toast {...props} /> };
 
 export function ToastHost(): ReactNode {
+  const tabBarInset = useTabBarInset();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize for it.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   return (
-    <ToastMessage type="message" position="bottom" bottomOffset={useTabBarInset()} config={TOAST_CONFIG} />
+    <ToastMessage
+      type="message"
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={keyboardHeight > 0 ? keyboardHeight + KEYBOARD_MARGIN : tabBarInset}
+      config={TOAST_CONFIG}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SIZES } from '@/theme/tokens';
 import { Text } from '../Text';
@@ -35,14 +36,20 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} flex={flex}>
       <InputFrame isFocused={isFocused} hasError={error !== undefined}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           autoComplete="off"
           returnKeyType="done"
+          // iOS adds this button above a number pad, and labels it in English by default.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType === 'next' ? 'common.keyboardNext' : 'common.keyboardDone',
+          )}
           {...INPUT_PRESETS[kind]}
           {...inputProps}
           onFocus={(event) => {

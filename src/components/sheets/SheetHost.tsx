@@ -42,6 +42,7 @@ function Sheet({
   }));
 
   async function dismissSheet(): Promise<void> {
+    if (isClosing) return;
     if (!isDirty || (await confirmDiscard())) startClosingSheet(id);
   }
 
@@ -67,6 +68,7 @@ function Sheet({
       role="dialog"
       aria-modal={isTopmost}
       aria-hidden={!isTopmost}
+      collapsable={false}
       onAccessibilityEscape={dismissSheet}
       style={StyleSheet.absoluteFill}
     >
@@ -110,7 +112,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => () => useOpenSheets.setState([], true), []);
   return (
     <View style={styles.host}>
-      <View aria-hidden={sheets.length > 0} style={styles.host}>
+      {/* Without `collapsable`, a change of `aria-hidden` detaches and reattaches every native screen. */}
+      <View aria-hidden={sheets.length > 0} collapsable={false} style={styles.host}>
         {children}
       </View>
       {sheets.map((sheet) => (

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@/i18n/formatters';
+import { capitalizeFirstLetter, useFormatters } from '@/i18n/formatters';
 import { createThemedStyles } from '@/theme/useTheme';
 import { useToday } from '@/utils/clock';
 import { getLocalDate, getLocalNoon } from '@/utils/localDates';
@@ -25,6 +25,11 @@ export interface DatePickerOptions {
 function listGridDates(visibleDate: CalendarDate): CalendarDate[] {
   const firstDate = getWeekStart(`${visibleDate.slice(0, 7)}-01`);
   return Array.from({ length: 6 * 7 }, (_, index) => addDays(firstDate, index));
+}
+
+function clampDate(date: CalendarDate, minDate: CalendarDate, maxDate: CalendarDate): CalendarDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
 }
 
 interface MonthHeaderProps {
@@ -51,7 +56,7 @@ function MonthHeader({ visibleDate, minDate, maxDate, onChange }: MonthHeaderPro
           onPress={() => moveByMonths(-1)}
         />
         <Text variant="heading" align="center" flex={1}>
-          {formatDate(visibleDate, 'monthYear')}
+          {capitalizeFirstLetter(formatDate(visibleDate, 'monthYear'))}
         </Text>
         <IconButton
           icon="chevron-forward"
@@ -112,8 +117,7 @@ function DatePicker({
 }: DatePickerOptions & Pick<DayCellProps, 'onSelect'>): ReactNode {
   const styles = useStyles();
   const today = useToday();
-  const initialDate = value ?? today;
-  const [visibleDate, setVisibleDate] = useState(initialDate < minDate ? minDate : initialDate);
+  const [visibleDate, setVisibleDate] = useState(clampDate(value ?? today, minDate, maxDate));
   return (
     <>
       <SheetHeader title={title} />

@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   dismiss: 'Close this sheet',
   cancel: 'Cancel',
+  continue: 'Continue',
   save: 'Save',
   edit: 'Edit',
   delete: 'Delete',
@@ -17,6 +18,8 @@ export const common = {
   search: 'Search',
   clearSearch: 'Clear search',
   clearField: 'Clear {{label}}',
+  keyboardNext: 'Next',
+  keyboardDone: 'Done',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   discardTitle: 'Discard your changes?',
@@ -35,5 +38,4 @@ export const common = {
     buyers: 'Buyers',
     more: 'More',
   },
-  continue: 'Continue',
 };

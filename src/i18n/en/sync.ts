@@ -6,4 +6,5 @@ export const sync = {
   rejected_one: '{{count}} change could not be saved to your account.',
   rejected_other: '{{count}} changes could not be saved to your account.',
   review: 'Review',
+  signOutWarning: 'Your account keeps its data. Any change that exists only on this phone will be lost.',
 };

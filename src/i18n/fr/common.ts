@@ -6,6 +6,7 @@ export const common: typeof english = {
   close: 'Fermer',
   dismiss: 'Fermer ce panneau',
   cancel: 'Annuler',
+  continue: 'Continuer',
   save: 'Enregistrer',
   edit: 'Modifier',
   delete: 'Supprimer',
@@ -19,6 +20,8 @@ export const common: typeof english = {
   search: 'Rechercher',
   clearSearch: 'Effacer la recherche',
   clearField: 'Effacer {{label}}',
+  keyboardNext: 'Suivant',
+  keyboardDone: 'OK',
   previousMonth: 'Mois précédent',
   nextMonth: 'Mois suivant',
   discardTitle: 'Abandonner vos modifications ?',
@@ -37,5 +40,4 @@ export const common: typeof english = {
     buyers: 'Acquéreurs',
     more: 'Plus',
   },
-  continue: 'Continuer',
 };

@@ -8,4 +8,6 @@ export const sync: typeof english = {
   rejected_one: '{{count}} modification n’a pas pu être enregistrée dans votre compte.',
   rejected_other: '{{count}} modifications n’ont pas pu être enregistrées dans votre compte.',
   review: 'Voir',
+  signOutWarning:
+    'Votre compte conserve ses données. Toute modification présente uniquement sur ce téléphone sera perdue.',
 };

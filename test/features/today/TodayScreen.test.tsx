@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestContact, createTestProperty, createTestRecords, TEST_DATE } from '../../support/factories';
+import { createApiError } from '../../support/FakeApi';
 import { advanceTime, fillField, pressControl, renderApp } from '../../support/renderApp';
 
 function renderToday(contactFields) {
@@ -132,4 +133,15 @@ describe('No answer', () => {
 
     expect(app.getRecords('contacts')).toMatchObject([{ nextDueAt: '2027-01-04' }]);
   });
+});
+
+it('offers to sign out when the first load fails', async () => {
+  const app = await renderApp({
+    handlers: { 'GET /sync': () => Promise.reject(createApiError(500, 'internal_error')) },
+  });
+  await pressControl('Sign out');
+
+  await pressControl('Sign out');
+
+  expect(app.getPath()).toBe('/sign-in');
 });
