@@ -23,6 +23,10 @@ export function startClosingSheet(id: number): void {
   );
 }
 
+export function startClosingAllSheets(): void {
+  for (const { id } of useOpenSheets.getState()) startClosingSheet(id);
+}
+
 /**
  * Shows a bottom sheet above any that is open. Resolves after it has closed, with the value passed to
  * `closeSheet`, or with undefined when the user dismisses it.

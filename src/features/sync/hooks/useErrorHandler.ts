@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { useCallback } from 'react';
+import { startClosingAllSheets } from '@/components/sheets/sheetStore';
 import { showToast } from '@/components/Toast';
 import { openPaywall, type PaywallReason } from '@/features/plans/paywallRoute';
 import { useServices } from '@/runtime';
@@ -24,8 +25,10 @@ export function useErrorHandler(): (error: unknown) => void {
       const code = getErrorCode(error);
       if (code === 'unknown_error' || code === 'storage_error') crashReporter.recordError(error);
       const paywallReason = PAYWALL_REASONS[code];
-      if (paywallReason) openPaywall(paywallReason);
-      else showToast({ message: getErrorMessage(error), isError: true });
+      if (!paywallReason) return showToast({ message: getErrorMessage(error), isError: true });
+      // A sheet would cover the Paywall.
+      startClosingAllSheets();
+      openPaywall(paywallReason);
     },
     [crashReporter],
   );
