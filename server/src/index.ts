@@ -27,8 +27,10 @@ async function runProductionServer(): Promise<void> {
     rateLimits: DEFAULT_RATE_LIMITS,
   };
   const server = await startServer(createApp(dependencies), dependencies, config.PORT);
+  const shutdownSignal = waitForShutdownSignal();
   logger.info({ port: server.port }, 'server listening');
-  await waitForShutdownSignal();
+  await shutdownSignal;
+  logger.info('server stopping');
   await server.stopServer();
 }
 

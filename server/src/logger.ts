@@ -1,4 +1,4 @@
-import { Logger as WorkerLogger } from 'graphile-worker';
+import { Logger as WorkerLogger, type Job } from 'graphile-worker';
 import { pino, type LevelWithSilent, type Logger } from 'pino';
 
 /** Drops the message and the details, since PostgreSQL and SMTP errors quote contact data in them. */
@@ -13,8 +13,9 @@ export function createLogger(level: LevelWithSilent = 'info'): Logger {
 
 /** graphile-worker's messages quote `error.message`, so only the level, task name and error are logged. */
 export function createWorkerLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger((scope) => (level, _message, metadata) => {
-    if (level === 'error')
-      logger.error({ err: metadata?.error, taskName: scope.taskIdentifier }, 'job worker error');
+  return new WorkerLogger(() => (level, _message, metadata) => {
+    if (level !== 'error') return;
+    const job = metadata?.job as Job | undefined;
+    logger.error({ err: metadata?.error, taskName: job?.task_identifier }, 'job worker error');
   });
 }

@@ -1,12 +1,14 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
+import type { RequestListener } from 'node:http';
 import { assertRowSecurityActive } from './db/transactions.ts';
 import type { Dependencies } from './dependencies.ts';
+import { startListener } from './http/listener.ts';
 import { startWorker } from './jobs/worker.ts';
+import { logUnhandledConnectionErrors } from './processLifecycle.ts';
 
-export interface RunningServer {
+/** The app abandons a request after this time, and sends it again later. */
+const DRAIN_TIMEOUT_MS = 15_000;
+
+interface RunningServer {
   port: number;
   /** Finishes the requests and jobs in progress, then closes the pool. */
   stopServer: () => Promise<void>;
@@ -18,14 +20,14 @@ export async function startServer(
   port: number,
 ): Promise<RunningServer> {
   await assertRowSecurityActive(dependencies.pool);
+  logUnhandledConnectionErrors(dependencies.logger);
   const worker = await startWorker(dependencies);
-  const httpServer = createServer(app).listen(port);
-  await once(httpServer, 'listening');
+  const listener = await startListener(app, port);
 
   return {
-    port: (httpServer.address() as AddressInfo).port,
+    port: listener.port,
     stopServer: async () => {
-      await Promise.all([promisify(httpServer.close.bind(httpServer))(), worker.stop()]);
+      await Promise.all([listener.stopListener(DRAIN_TIMEOUT_MS), worker.stop()]);
       await dependencies.pool.end();
     },
   };

@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { isConnectionError } from '../connectionErrors.ts';
 import { LIMITS } from '../domain/limits.ts';
 import { STATUS_BY_REJECTION_CODE } from '../domain/mutations/result.ts';
 
@@ -44,6 +45,7 @@ function convertToHttpError(error: Error & { status?: number; type?: string }): 
     return new HttpError('request_too_large', `request body too large: limitBytes=${LIMITS.requestBytes}`);
   if (error.status !== undefined && error.status < 500)
     return new HttpError('invalid_input', `malformed request: type=${error.type ?? error.name}`);
+  if (isConnectionError(error)) return new HttpError('service_unavailable', 'an upstream connection failed');
   return new HttpError('internal_error', 'unexpected server error');
 }
 
