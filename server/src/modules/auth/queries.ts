@@ -74,6 +74,13 @@ export async function insertProfile(
   );
 }
 
+export async function updateProfileEmail(
+  { client, ownerId }: OwnerTransaction,
+  email: string,
+): Promise<void> {
+  await client.query('UPDATE keyfolk.profiles SET email = $2 WHERE id = $1', [ownerId, email]);
+}
+
 export async function insertReferral(
   client: pg.ClientBase,
   inviterId: string,

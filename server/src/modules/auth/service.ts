@@ -18,6 +18,7 @@ import {
   lockIdentity,
   selectAccountByIdentity,
   selectAccountByReferralCode,
+  updateProfileEmail,
   type AccountRow,
 } from './queries.ts';
 import type { SignInRequest, SignInResponse } from './schemas.ts';
@@ -84,7 +85,11 @@ export async function signIn(dependencies: Dependencies, request: SignInRequest)
       throw new HttpError('account_deleted', `the account is being erased: deletedAt=${account.deletedAt}`);
     const inviterId = await resolveReferralCode(client, request.referralCode ?? '', identity, account);
     const ownerId = account?.id ?? (await createAccount(client, identity, request, inviterId, now));
-    const { profile } = await lockOwner({ client, ownerId }, now);
-    return { token: await createSession({ client, ownerId }, now), profile };
+    const transaction = { client, ownerId };
+    // The address is the Reply-To of campaigns, and can be verified or changed after the first sign-in.
+    if (account && identity.verifiedEmail !== null)
+      await updateProfileEmail(transaction, identity.verifiedEmail);
+    const { profile } = await lockOwner(transaction, now);
+    return { token: await createSession(transaction, now), profile };
   });
 }
