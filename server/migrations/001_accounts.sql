@@ -46,6 +46,7 @@ CREATE TABLE keyfolk.profiles (
   sync_epoch uuid NOT NULL DEFAULT gen_random_uuid(),
   UNIQUE (issuer, subject)
 );
+CREATE INDEX ON keyfolk.profiles (referred_by) WHERE referred_by IS NOT NULL;
 CALL keyfolk.enable_owner_isolation('keyfolk.profiles', 'id');
 
 CREATE TABLE keyfolk.sessions (

@@ -18,6 +18,7 @@ CREATE TABLE keyfolk.campaigns (
   updated_at timestamptz NOT NULL,
   PRIMARY KEY (owner_id, id)
 );
+CREATE INDEX ON keyfolk.campaigns (owner_id) WHERE status = 'sending';
 CALL keyfolk.enable_owner_isolation('keyfolk.campaigns');
 
 -- A row holds no name and no address: both are read from the contact when the message is sent.
@@ -31,6 +32,8 @@ CREATE TABLE keyfolk.campaign_recipients (
   reason text,
   -- The hash of the address used by the latest delivery attempt.
   email_hash text,
+  -- When a worker started the latest delivery attempt.
+  claimed_at timestamptz,
   unsubscribe_token uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   PRIMARY KEY (owner_id, campaign_id, position),
   FOREIGN KEY (owner_id, campaign_id) REFERENCES keyfolk.campaigns ON DELETE CASCADE,

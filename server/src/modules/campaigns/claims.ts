@@ -52,7 +52,7 @@ export async function claimNextRecipient(
   const skipReason = await findBlockReason(transaction, campaignId, contact.email);
   if (skipReason !== null) return { position, skipReason };
 
-  await markRecipientSending(transaction, campaignId, position, hashEmail(profile.id, contact.email));
+  await markRecipientSending(transaction, campaignId, position, hashEmail(profile.id, contact.email), now);
   const message = renderCampaignMessage(await readCampaign(transaction, campaignId), contact, profile);
   return {
     position,

@@ -1,5 +1,6 @@
 import { runOwnerTransaction } from '../../db/transactions.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import type { Timestamp } from '../../domain/dates.ts';
 import { claimNextRecipient } from './claims.ts';
 import { createMailer, type Mailer } from './mailer.ts';
 import type { CampaignKey } from './queries.ts';
@@ -55,8 +56,13 @@ export async function sendBatch(
   await enqueueNextBatch(dependencies, key);
 }
 
-/** The message that a dead worker had claimed may have been delivered, so it is not sent again. */
-export async function resumeCampaign(dependencies: Dependencies, key: CampaignKey): Promise<void> {
-  await recordResults(dependencies, key, { status: 'sending' }, { status: 'skipped', reason: 'interrupted' });
+/** A message claimed before `cutoff` has lost its worker. It may have been delivered, so it is not sent again. */
+export async function resumeCampaign(
+  dependencies: Dependencies,
+  key: CampaignKey,
+  cutoff: Timestamp,
+): Promise<void> {
+  const filter = { status: 'sending', claimedBefore: cutoff } as const;
+  await recordResults(dependencies, key, filter, { status: 'skipped', reason: 'interrupted' });
   await enqueueNextBatch(dependencies, key);
 }

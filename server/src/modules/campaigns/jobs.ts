@@ -28,7 +28,7 @@ async function resumeStalledCampaigns(dependencies: Dependencies): Promise<void>
   const keys = await runCrossOwnerTransaction(dependencies.pool, (client) =>
     selectStalledCampaigns(client, cutoff),
   );
-  for (const key of keys) await resumeCampaign(dependencies, key).catch(ignoreDeletedAccount);
+  for (const key of keys) await resumeCampaign(dependencies, key, cutoff).catch(ignoreDeletedAccount);
 }
 
 export function createCampaignsJobs(dependencies: Dependencies): TaskList {

@@ -1,4 +1,5 @@
 import type { OwnerTransaction } from '../../db/transactions.ts';
+import type { Timestamp } from '../../domain/dates.ts';
 import type { CampaignRecipient, DeliveryResult } from './schemas.ts';
 
 export interface QueuedRecipient {
@@ -7,10 +8,11 @@ export interface QueuedRecipient {
   unsubscribeToken: string;
 }
 
-/** Selects the recipients that have `status`, or only the one at `position`. */
+/** Selects the recipients that meet every condition given. */
 export interface RecipientFilter {
   status: 'queued' | 'sending';
   position?: number;
+  claimedBefore?: Timestamp;
 }
 
 export async function insertRecipients(
@@ -69,11 +71,12 @@ export async function markRecipientSending(
   campaignId: string,
   position: number,
   emailHash: string,
+  now: Timestamp,
 ): Promise<void> {
   await client.query(
-    `UPDATE keyfolk.campaign_recipients SET status = 'sending', email_hash = $4
+    `UPDATE keyfolk.campaign_recipients SET status = 'sending', email_hash = $4, claimed_at = $5
      WHERE owner_id = $1 AND campaign_id = $2 AND position = $3`,
-    [ownerId, campaignId, position, emailHash],
+    [ownerId, campaignId, position, emailHash, now],
   );
 }
 
@@ -86,8 +89,9 @@ export async function updateRecipientResults(
 ): Promise<number> {
   const { rowCount } = await client.query(
     `UPDATE keyfolk.campaign_recipients SET status = $5, reason = $6
-     WHERE owner_id = $1 AND campaign_id = $2 AND status = $3 AND ($4::integer IS NULL OR position = $4)`,
-    [ownerId, campaignId, filter.status, filter.position, result.status, result.reason],
+     WHERE owner_id = $1 AND campaign_id = $2 AND status = $3 AND ($4::integer IS NULL OR position = $4)
+       AND ($7::timestamptz IS NULL OR claimed_at < $7)`,
+    [ownerId, campaignId, filter.status, filter.position, result.status, result.reason, filter.claimedBefore],
   );
   return rowCount ?? 0;
 }
