@@ -1,13 +1,11 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
-import { runOwnerTransaction } from '../src/db/transactions.ts';
 import { timestampSchema } from '../src/http/fieldSchemas.ts';
 import { parseInput } from '../src/http/validation.ts';
 import { signIn } from '../src/modules/auth/service.ts';
-import { updateProfile } from '../src/modules/profile/queries.ts';
 import { editableProfileSchema } from '../src/modules/profile/schemas.ts';
-import { lockOwner } from '../src/modules/profile/service.ts';
 import type { DevDependencies } from './dependencies.ts';
+import { overrideProfile } from './profileOverrides.ts';
 import { listAccounts } from './seed/listAccounts.ts';
 
 const profileOverridesSchema = editableProfileSchema
@@ -20,7 +18,7 @@ const profileOverridesSchema = editableProfileSchema
   })
   .partial();
 
-const accountRequestSchema = z.object({ profile: profileOverridesSchema.optional() });
+const accountRequestSchema = z.object({ profile: profileOverridesSchema.default({}) });
 
 /** Routes for the test-login list and the end-to-end tests. */
 export function createDevRouter(dependencies: DevDependencies): Router {
@@ -34,10 +32,7 @@ export function createDevRouter(dependencies: DevDependencies): Router {
       locale: 'en',
       countryCode: 'FR',
     });
-    await runOwnerTransaction(dependencies.pool, session.profile.id, async (transaction) => {
-      const { profile } = await lockOwner(transaction, dependencies.getCurrentTime());
-      await updateProfile(transaction, { ...profile, ...overrides });
-    });
+    await overrideProfile(dependencies, session.profile.id, overrides);
     response.json(session);
   });
 

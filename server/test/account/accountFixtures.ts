@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { postReceipt } from '../billing/billingClient.ts';
 import { createContactMutation, createTestMutation } from '../support/factories.ts';
 import {
   createLeadMutation,
   createPropertyMutation,
   createTouchMutation,
 } from '../support/mutationFactories.ts';
-
-export function purchasePlan(agent) {
-  return agent.api.post('/billing/receipt').send({ receipt: `dev:pro_monthly:${randomUUID()}` });
-}
 
 function createRecordMutations(contactId) {
   const property = createPropertyMutation({ sellerId: contactId });
@@ -28,7 +25,7 @@ function createRecordMutations(contactId) {
 export async function createPopulatedAgent(server) {
   const agent = await server.createAgent();
   for (const mutations of createRecordMutations(agent.contactIds[0])) await agent.pushMutations(mutations);
-  await purchasePlan(agent).expect(200);
+  await postReceipt(agent).expect(200);
   await agent.deliverCampaign();
   const unsubscribePath = server.mailbox.getUnsubscribePath(server.mailbox.messages.length - 1);
   await server.anonymousApi.post(unsubscribePath).type('form').send({ 'List-Unsubscribe': 'One-Click' });

@@ -1,9 +1,10 @@
 import { parseCrontab } from 'graphile-worker';
 import { describe, expect, it } from 'vitest';
 import { ACCOUNT_CRONTAB } from '../../src/modules/account/jobs.ts';
+import { postReceipt } from '../billing/billingClient.ts';
 import { startCampaignServer } from '../campaigns/campaignServer.ts';
 import { createContactMutation } from '../support/factories.ts';
-import { countOwnerRows, createPopulatedAgent, purchasePlan } from './accountFixtures.ts';
+import { countOwnerRows, createPopulatedAgent } from './accountFixtures.ts';
 
 const SEVEN_DAYS_LATER = '2027-01-15T09:00:00.000Z';
 
@@ -16,8 +17,7 @@ function deleteAccount(agent) {
 /** Runs the tasks that the crontab names, through the job queue. */
 async function runDailyJobs(timestamp) {
   server.setCurrentTime(timestamp);
-  for (const { task } of parseCrontab(ACCOUNT_CRONTAB))
-    await server.dependencies.pool.query('SELECT graphile_worker.add_job($1)', [task]);
+  for (const { task } of parseCrontab(ACCOUNT_CRONTAB)) await server.addJob(task);
   await server.drainJobQueue();
 }
 
@@ -71,7 +71,7 @@ describe('DELETE /account', () => {
     const agent = await createPopulatedAgent(server);
     await deleteAccount(agent);
 
-    const { body } = await purchasePlan(agent.invitee);
+    const { body } = await postReceipt(agent.invitee);
 
     expect(body).toMatchObject({ profile: { plan: 'pro' } });
   });
@@ -116,7 +116,7 @@ describe('the daily jobs', () => {
   it('keep the referral and the reward of the inviter of an erased account', async () => {
     const inviter = await server.signIn();
     const agent = await server.signIn({ referralCode: inviter.profile.referralCode });
-    await purchasePlan(agent).expect(200);
+    await postReceipt(agent).expect(200);
     await deleteAccount(agent);
 
     await runDailyJobs(SEVEN_DAYS_LATER);

@@ -1,7 +1,7 @@
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { expect, it } from 'vitest';
 import { createOidcVerifier } from '../../src/modules/auth/oidcVerifier.ts';
-import { startTestIssuer, TEST_CLIENT_ID } from './testIssuer.ts';
+import { startTestIssuer, TEST_CLIENT_ID } from '../support/testIssuer.ts';
 
 const issuer = await startTestIssuer();
 const otherIssuer = await startTestIssuer();

@@ -260,8 +260,6 @@ describe('changes after queuing', () => {
 
     expect(server.mailbox.addresses).toEqual([ANNE.email]);
     // graphile-worker does not await the deletion of a finished job.
-    await expect
-      .poll(() => pool.query('SELECT FROM graphile_worker.jobs'), { timeout: 30_000 })
-      .toMatchObject({ rowCount: 0 });
+    await expect.poll(() => pool.query('SELECT FROM graphile_worker.jobs')).toMatchObject({ rowCount: 0 });
   });
 });

@@ -6,14 +6,8 @@ import { RESUME_TASK } from '../../src/modules/campaigns/jobs.ts';
 import { SEND_BATCH_TASK } from '../../src/modules/campaigns/service.ts';
 import { ANNE, BRUNO, CLAIRE, createNumberedContacts, startCampaignServer } from './campaignServer.ts';
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 const server = await startCampaignServer();
-const { pool, publicUrl } = server.dependencies;
-
-function addJob(taskName, payload = {}) {
-  return pool.query('SELECT graphile_worker.add_job($1, $2)', [taskName, payload]);
-}
+const { publicUrl } = server.dependencies;
 
 function startWorkerProcess() {
   const workerProcess = fork(new URL('./workerProcess.ts', import.meta.url), {
@@ -34,19 +28,9 @@ function startWorkerProcess() {
   return { killProcess };
 }
 
-/** Resolves when the mailbox has `messageCount` messages, with the function that sends the last SMTP reply. */
-function holdReply(messageCount) {
-  return new Promise((resolve) => {
-    server.mailbox.onMessage = async () => {
-      if (server.mailbox.messages.length === messageCount)
-        await new Promise((sendReply) => resolve(sendReply));
-    };
-  });
-}
-
 async function runResumeTask(timestamp) {
   server.setCurrentTime(timestamp);
-  await addJob(RESUME_TASK);
+  await server.addJob(RESUME_TASK);
   await server.drainJobQueue();
 }
 
@@ -55,7 +39,7 @@ describe('a worker that is stopped half-way', () => {
 
   async function stopWorkerHalfWay(agent) {
     await agent.postCampaign().expect(200);
-    const heldReply = holdReply(2);
+    const heldReply = server.mailbox.holdReply(2);
     const worker = await startWorker(server.dependencies);
     const sendReply = await heldReply;
     const shutdown = worker.stop();
@@ -85,7 +69,7 @@ describe('a worker that is killed before the second SMTP reply', () => {
   async function killWorkerHalfWay(agent) {
     await agent.postCampaign().expect(200);
     const { killProcess } = startWorkerProcess();
-    await holdReply(2);
+    await server.mailbox.holdReply(2);
     await killProcess();
   }
 
@@ -119,17 +103,28 @@ it('does not interrupt a message that has been in progress for less than the sta
   expect(await agent.getCampaign()).toMatchObject({ sent: 1, skipped: 0 });
 });
 
+it('does not interrupt the first message of a campaign that waited longer than the stall timeout', async () => {
+  const agent = await server.createAgent([ANNE]);
+  await agent.postCampaign().expect(200);
+  server.setCurrentTime('2027-01-08T09:10:00.000Z');
+  server.mailbox.onMessage = () => runResumeTask('2027-01-08T09:10:01.000Z');
+
+  await server.drainJobQueue();
+
+  expect(await agent.getCampaign()).toMatchObject({ sent: 1, skipped: 0 });
+});
+
 it('mails nobody twice when two processes work on one campaign', async () => {
   const contacts = createNumberedContacts(40);
   const agent = await server.createAgent(contacts);
   await agent.postCampaign().expect(200);
   startWorkerProcess();
-  const sendFirstReply = await holdReply(1);
+  const sendFirstReply = await server.mailbox.holdReply(1);
   server.mailbox.onMessage = sendFirstReply;
 
-  await addJob(SEND_BATCH_TASK, { ownerId: agent.profile.id, campaignId: agent.campaignId });
+  await server.addJob(SEND_BATCH_TASK, { ownerId: agent.profile.id, campaignId: agent.campaignId });
   await server.drainJobQueue();
-  await expect.poll(agent.getCampaign, POLL_OPTIONS).toMatchObject({ status: 'sent', sent: 40 });
+  await expect.poll(agent.getCampaign).toMatchObject({ status: 'sent', sent: 40 });
 
   expect(server.mailbox.addresses.sort()).toEqual(contacts.map(({ email }) => email).sort());
 });

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { runOwnerTransaction } from '../../src/db/transactions.ts';
-import { updateProfile } from '../../src/modules/profile/queries.ts';
 import { createTestContact, createTestProperty, createTestTask } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { saveRecords } from '../sync/syncClient.ts';
@@ -14,9 +12,7 @@ async function createAgent({ contact: contactFields, profile: profileFields } = 
   const agent = await server.signIn();
   const contact = createTestContact(contactFields);
   await saveRecords(server, agent, { contacts: [contact] });
-  await runOwnerTransaction(server.dependencies.pool, agent.profile.id, (transaction) =>
-    updateProfile(transaction, { ...agent.profile, displayName: 'Camille Aubert', ...profileFields }),
-  );
+  await server.overrideProfile(agent, { displayName: 'Camille Aubert', ...profileFields });
   return {
     contactId: contact.id,
     requestDraft: (fields) =>

@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { runOnce } from 'graphile-worker';
-import supertest from 'supertest';
 import { afterAll, beforeEach } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database.ts';
 import { createDevDependencies } from '../../dev/dependencies.ts';
+import { overrideProfile } from '../../dev/profileOverrides.ts';
 import { startSmtpServer } from '../../dev/smtpServer.ts';
 import { createApp } from '../../src/app.ts';
 import { migrateDatabase } from '../../src/db/migrations.ts';
 import { createTaskList } from '../../src/jobs/worker.ts';
 import { createLogger, createWorkerLogger } from '../../src/logger.ts';
+import { createApiClient } from './apiClient.ts';
 import { TEST_TIME } from './factories.ts';
 
 /**
@@ -49,34 +49,13 @@ export async function startTestServer(overrides = {}) {
     await dropDatabase(databaseUrl);
   });
 
-  function requestSession(fields) {
-    return supertest(url)
-      .post('/auth/session')
-      .send({ timeZone: 'Europe/Paris', locale: 'en', countryCode: 'FR', ...fields });
-  }
-
-  /** Signs in, as a new account on its trial unless `subject` is reused. */
-  async function signIn({ subject = randomUUID(), ...fields } = {}) {
-    const { body } = await requestSession({ idToken: `dev:${subject}`, ...fields }).expect(200);
-    const api = supertest.agent(url).auth(body.token, { type: 'bearer' });
-    return {
-      subject,
-      token: body.token,
-      profile: body.profile,
-      api,
-      pushMutations: async (mutations) =>
-        (await api.post('/sync').send({ mutations }).expect(200)).body.results,
-      pullChanges: async (since) => (await api.get('/sync').query({ since }).expect(200)).body,
-    };
-  }
-
   return {
-    url,
+    ...createApiClient(url, (subject) => `dev:${subject}`),
     databaseUrl,
     dependencies,
-    requestSession,
-    signIn,
-    anonymousApi: supertest(url),
+    overrideProfile: (agent, fields) => overrideProfile(dependencies, agent.profile.id, fields),
+    addJob: (taskName, payload = {}) =>
+      dependencies.pool.query('SELECT graphile_worker.add_job($1, $2)', [taskName, payload]),
     setCurrentTime: (timestamp) => {
       currentTime = timestamp;
     },
