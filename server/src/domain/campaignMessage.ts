@@ -13,7 +13,7 @@ const GREETING_PATTERN =
 
 const FOOTER_TEXTS: Record<Locale, { formatReason: (senderName: string) => string; linkLabel: string }> = {
   en: {
-    formatReason: (senderName) => `You receive this because you are in touch with ${senderName}.`,
+    formatReason: (senderName) => `You are receiving this because you are in touch with ${senderName}.`,
     linkLabel: 'Unsubscribe',
   },
   fr: {
@@ -22,7 +22,7 @@ const FOOTER_TEXTS: Record<Locale, { formatReason: (senderName: string) => strin
   },
 };
 
-export type CampaignSender = Pick<Profile, 'displayName' | 'emailSignature' | 'locale'>;
+type CampaignSender = Pick<Profile, 'displayName' | 'emailSignature' | 'locale'>;
 
 /** Every field is plain text. */
 export interface CampaignMessage {

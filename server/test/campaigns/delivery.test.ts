@@ -45,7 +45,7 @@ describe('the message', () => {
       'Camille Aubert',
       'Independent agent, Lyon',
       '',
-      'You receive this because you are in touch with Camille Aubert.',
+      'You are receiving this because you are in touch with Camille Aubert.',
       `Unsubscribe <https://api.keyfolk.example${server.mailbox.getUnsubscribePath()}>`,
     ]);
   });

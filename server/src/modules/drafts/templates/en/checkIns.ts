@@ -24,7 +24,7 @@ export const checkInOpeners: TemplateCatalog['checkInOpeners'] = {
   elapsed: {
     friendly: [
       'it’s been {duration} since we last caught up.',
-      '{duration} already since we were last in touch!',
+      'I can’t believe it’s been {duration} since we were last in touch!',
       'time flies: our last catch-up was {duration} ago.',
     ],
     formal: [
@@ -52,24 +52,24 @@ export const checkIns: TemplateCatalog['checkIns'] = {
     friendly: [
       'How is everything at home? If you ever need a hand or a second opinion, you know where I am.',
       'How are things with you? If a property question ever comes up, big or small, send it my way.',
-      'What’s new on your side? And if you’re ever curious about prices near you, just ask.',
+      'What’s new with you? And if you’re ever curious about prices near you, just ask.',
     ],
     formal: [
       'How is everything at home? Should you need advice on any property matter, I am always happy to help.',
       'I like to hear how my clients are getting on. Is there anything I can help you with at the moment?',
-      'How are things on your side? If an update on prices in your area would be useful, I would gladly prepare one.',
+      'How are things with you? If an update on prices in your area would be useful, I would gladly prepare one.',
     ],
   },
   partner: {
     friendly: [
       'How is business? Tell me what kind of client you’re looking for at the moment and I’ll keep an ear out.',
-      'What are you seeing in the market on your side? I’d love to compare notes.',
+      'How does the market look from where you are? I’d love to compare notes.',
       'What are you working on these days? If one of your clients has a property question, I’m happy to help.',
     ],
     formal: [
       'How is business? Do tell me which clients you are looking for at present, so that I can think of you when the occasion arises.',
       'I would value your view of the market. Would you have ten minutes to compare notes?',
-      'How are things on your side? If any of your clients needs property advice, I would be glad to help.',
+      'How are things at your end? If any of your clients needs property advice, I would be glad to help.',
     ],
   },
   prospect: {
@@ -87,13 +87,13 @@ export const checkIns: TemplateCatalog['checkIns'] = {
   wider: {
     friendly: [
       'What have you been up to? I’d love to hear your news.',
-      'How is everything going on your side? It would be great to catch up.',
+      'How is everything going? It would be great to catch up.',
       'No agenda, I just wondered how you’re doing. What’s new?',
     ],
     formal: [
       'How have you been? I would be delighted to hear your news.',
-      'How are things on your side? It would be a pleasure to catch up when you have a moment.',
-      'I have nothing to ask, other than how you are. Do send me your news if you have a minute.',
+      'How are things with you? It would be a pleasure to catch up when you have a moment.',
+      'I simply wondered how you are getting on. Do drop me a line if you have a minute.',
     ],
   },
   team: {

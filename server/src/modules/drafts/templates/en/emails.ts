@@ -14,7 +14,7 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'A quick hello',
         paragraphs: [
-          'No newsletter and no sales pitch, just a hello. What’s new on your side?',
+          'No newsletter and no sales pitch, just a hello. What have you been up to?',
           '{segmentOffer}',
           'Even a two-line reply would make my day.',
         ],
@@ -40,7 +40,7 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'Keeping in touch',
         paragraphs: [
-          'This is not a newsletter, simply a note to ask how things are on your side.',
+          'This is not a newsletter, simply a note to ask how you are getting on.',
           '{segmentOffer}',
           'I would be delighted to hear from you, even in a few lines.',
         ],
@@ -60,14 +60,14 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'Thank you, {firstName}',
         paragraphs: [
-          'I don’t say it often enough, so here it is: thank you. My job is all about people, and I’m lucky to have you among mine.',
+          'I don’t say it often enough, so here it is: thank you. My job is all about people, and I’m lucky to know you.',
           '{segmentOffer}',
         ],
       },
       {
         subject: 'Just to say thanks',
         paragraphs: [
-          'This email has only one purpose: to thank you. Working for myself is a lot more fun with people like you around.',
+          'I’m only writing to say thank you. Working for myself is a lot more fun with people like you around.',
           '{segmentOffer}',
         ],
       },
@@ -83,14 +83,14 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'Thank you, {firstName}',
         paragraphs: [
-          'I wanted to take a moment to thank you. My profession rests on trust, and yours means a great deal to me.',
+          'I wanted to take a moment to thank you. My work is built on trust, and yours means a great deal to me.',
           '{segmentOffer}',
         ],
       },
       {
         subject: 'A word of thanks',
         paragraphs: [
-          'This email has a single purpose: to thank you sincerely. Relationships like ours are the best part of my work.',
+          'I am writing simply to thank you. Relationships like ours are the best part of my work.',
           '{segmentOffer}',
         ],
       },
@@ -109,7 +109,7 @@ export const emails: TemplateCatalog['emails'] = {
         subject: 'Coffee soon, {firstName}?',
         paragraphs: [
           'Emails are fine, but nothing beats a real chat. Fancy a coffee in the next couple of weeks?',
-          'Send me a day or two that work for you and I’ll fit in.',
+          'Send me a day or two that work for you and I’ll work around you.',
         ],
       },
       {
@@ -131,7 +131,7 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'Shall we meet, {firstName}?',
         paragraphs: [
-          'Nothing replaces a conversation in person. Would you have time for a coffee in the next two weeks?',
+          'There is no substitute for a conversation in person. Would you have time for a coffee in the next two weeks?',
           'Simply reply with one or two dates that suit you, and I will arrange my diary around them.',
         ],
       },
@@ -188,7 +188,7 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'Is someone you know planning a move?',
         paragraphs: [
-          'A birth, a new position, a retirement: friends and family hear of a move long before any agent does.',
+          'A growing family, a new job, retirement: friends and family hear of a move long before any agent does.',
           'Should that be the case for someone you know, would you be kind enough to mention my name? They will receive honest advice, without any pressure.',
         ],
       },

@@ -5,7 +5,7 @@ export const personalMessages: TemplateCatalog['personalMessages'] = {
     friendly: [
       'I just wanted to say a proper thank you. It means a lot to have people like you around.',
       'I don’t say it often enough, so here it is: thank you. If I can ever do anything for you, just ask.',
-      'a quick message with only one purpose: to say thanks. I’m really glad our paths crossed.',
+      'just a quick message to say thanks. I’m really glad our paths crossed.',
     ],
     formal: [
       'I simply wanted to thank you for your trust. It means a great deal to me.',
@@ -27,7 +27,7 @@ export const personalMessages: TemplateCatalog['personalMessages'] = {
   },
   meeting: {
     friendly: [
-      'fancy a coffee sometime soon? Tell me which day works for you and I’ll fit in.',
+      'fancy a coffee sometime soon? Tell me which day works for you and I’ll work around you.',
       'how about lunch next week? It would be good to have a proper catch-up.',
       'messages are fine, but a real chat is better. Have you got half an hour in the next few days?',
     ],
@@ -41,12 +41,12 @@ export const personalMessages: TemplateCatalog['personalMessages'] = {
     friendly: [
       'a small favour to ask: do you know anyone who’s thinking of selling or buying? Feel free to pass on my number, I’ll take good care of them.',
       'in my job, nothing beats word of mouth. If you hear of someone planning a move, would you think of me?',
-      'is anyone around you wondering what their home is worth? I’d happily give them an honest opinion, no strings attached.',
+      'is anyone you know wondering what their home is worth? I’d happily give them an honest opinion, no strings attached.',
     ],
     formal: [
       'may I ask a small favour? If someone you know is thinking of selling or buying, I would be grateful if you passed on my details. They will be very well looked after.',
       'in my profession, nothing counts more than a personal recommendation. Should you hear of anyone planning a move, would you be kind enough to think of me?',
-      'does anyone you know wonder what their home is worth? I would be glad to give them an honest opinion, with no obligation.',
+      'might anyone you know be wondering what their home is worth? I would be glad to give them an honest opinion, with no obligation.',
     ],
   },
   birthday: {

@@ -3,7 +3,7 @@ import type { TemplateCatalog } from '../types.ts';
 export const sellerUpdates: TemplateCatalog['sellerUpdates'] = {
   prospect: {
     friendly: [
-      'have you had more thoughts about selling {ownProperty}? I can pop round and give you an idea of its value, no strings attached.',
+      'have you had any more thoughts about selling {ownProperty}? I can pop round and give you an idea of its value, no strings attached.',
       'where are you with your plans for {ownProperty}? Happy to talk through price and timing whenever you like.',
       'if selling {ownProperty} is still on your mind, a valuation is the easiest first step. Shall we find a time?',
     ],
@@ -58,7 +58,7 @@ export const sellerUpdates: TemplateCatalog['sellerUpdates'] = {
     formal: [
       'the sale of {ownProperty} is in its final stage. Do you have any questions ahead of the signing?',
       'I suggest we go over the remaining steps before the sale of {ownProperty} completes. When would suit you?',
-      'I remain at your side until the sale of {ownProperty} is complete. Please call me if any document or deadline is unclear.',
+      'I am here to help until the sale of {ownProperty} is complete. Please call me if any document or deadline is unclear.',
     ],
   },
 };

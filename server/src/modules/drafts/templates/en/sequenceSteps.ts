@@ -9,19 +9,19 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
     ],
     formal: [
       'now that the sale of {ownProperty} is complete, I wanted to make sure that everything went as you hoped. Your honest opinion would be very welcome.',
-      'I hope all has gone well since the signing. If any question or formality remains, I would be glad to help.',
+      'I hope all has gone well since the signing. If there are any questions or paperwork outstanding, I would be glad to help.',
       'thank you again for entrusting me with the sale of {ownProperty}. Is there anything I could have done better?',
     ],
   },
   'postsale.referral': {
     friendly: [
-      'it was a real pleasure to sell {ownProperty} with you. If someone you know is thinking of moving, would you pass on my number?',
+      'it was a real pleasure helping you sell {ownProperty}. If someone you know is thinking of moving, would you pass on my number?',
       'if you were happy with how the sale went, the nicest thank-you is a word to a friend. Does anyone come to mind?',
       'a sale often gives friends and neighbours ideas! If anyone asks you about yours, feel free to send them my way.',
     ],
     formal: [
       'it was a pleasure to handle the sale of {ownProperty}. If someone you know is considering a move, I would be grateful if you passed on my details.',
-      'if you were satisfied with the sale, a recommendation would mean a great deal to me. Does anyone you know have a property project?',
+      'if you were satisfied with the sale, a recommendation would mean a great deal to me. Is anyone you know thinking of buying or selling?',
       'a sale often prompts questions from friends and neighbours. Should anyone ask about yours, I would be delighted to advise them with the same care.',
     ],
   },
@@ -29,12 +29,12 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
     friendly: [
       'a year already since we sold {ownProperty}! How has it been? I’d love to hear your news.',
       'can you believe it’s been a year since the signing? I hope the new chapter is everything you wanted.',
-      'the sale of {ownProperty} is a year old, and it made me think of you. Fancy a coffee to mark the occasion?',
+      'it’s a year since {ownProperty} sold, and it made me think of you. Fancy a coffee to mark the occasion?',
     ],
     formal: [
       'it is already a year since the sale of {ownProperty}. I hope it has been a happy one, and I would be glad to hear your news.',
       'a year has passed since the signing, and I wanted to thank you once more for your trust. How are you getting on?',
-      'the first anniversary of the sale of {ownProperty} is a good occasion to send you my best wishes. I remain at your disposal for any future plans.',
+      'the first anniversary of the sale of {ownProperty} is a good occasion to send you my best wishes. Whatever your next plans, I would be glad to help.',
     ],
   },
   'prospecting.introduction': {
@@ -57,7 +57,7 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
     ],
     formal: [
       'here are the documents that buyers usually request: the title deed, energy and technical surveys, the latest property tax bill, invoices for any works and, where relevant, the co-ownership papers. I can tell you how to obtain any that are missing.',
-      'a complete file can save weeks once you have an offer. It should hold the title deed, the surveys, the property tax bill, invoices for works and any co-ownership papers. I would be glad to check yours.',
+      'having the paperwork ready can save weeks once you have an offer. You will need the title deed, the surveys, the property tax bill, invoices for works and any co-ownership papers. I would be glad to check yours.',
       'in case it is useful, here is a checklist for your sale:\n- title deed\n- energy and technical surveys\n- latest property tax bill\n- invoices for any works\n- co-ownership papers, if any\nI am happy to answer any question.',
     ],
   },
@@ -69,7 +69,7 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
     ],
     formal: [
       'how has the past week gone for your sale? Have the enquiries led to serious viewings?',
-      'have you had much response to your listing this week? If you would like to share the feedback, I will gladly give you my reading of it.',
+      'have you had much response to your listing this week? If you would like to share the feedback, I will gladly tell you what I make of it.',
       'the early response to a listing is very telling. Is it in line with what you hoped for?',
     ],
   },
@@ -99,7 +99,7 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
   },
   'prospecting.plan': {
     friendly: [
-      'if you’re still selling after these two months, I’d like to show you how I’d relaunch it: price, presentation and the buyers to aim for. Have you got half an hour?',
+      'if you’re still selling after these two months, I’d like to show you how I’d relaunch your listing: price, presentation and the buyers to aim for. Have you got half an hour?',
       'two months of calls and viewings is a lot to handle alone. Shall I put together a plan for your sale? You’re free to take it or leave it.',
       'still on the market? Give me half an hour and I’ll walk you through what I’d do over the next 30 days.',
     ],
@@ -112,7 +112,7 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
   'prospecting.lastRequest': {
     friendly: [
       'this is my last message, promise! If you’ve sold, congratulations. If not, shall we talk about how I could help?',
-      'I don’t want to crowd your phone, so I’ll stop here. If you’d like a hand with your sale, now or later, one message is all it takes.',
+      'I don’t want to pester you, so I’ll stop here. If you’d like a hand with your sale, now or later, one message is all it takes.',
       'three months on, I’ll ask one last time: would you like me to take the sale off your hands? Either way, I wish you all the best with it.',
     ],
     formal: [

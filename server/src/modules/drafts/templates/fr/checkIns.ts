@@ -9,7 +9,7 @@ export const checkInOpeners: TemplateCatalog['checkInOpeners'] = {
     ],
     formal: [
       'j’espère que vous allez bien.',
-      'je prends un moment pour vous écrire.',
+      'je me permets de vous écrire pour garder le contact.',
       'j’espère que tout va bien pour vous.',
     ],
   },
@@ -55,7 +55,7 @@ export const checkIns: TemplateCatalog['checkIns'] = {
       'Quoi de neuf ? Et si tu veux savoir où en sont les prix dans ton quartier, il suffit de demander.',
     ],
     formal: [
-      'Comment cela se passe-t-il chez vous ? Pour tout conseil immobilier, vous pouvez toujours compter sur moi.',
+      'Vous plaisez-vous toujours dans votre logement ? Pour tout conseil immobilier, vous pouvez toujours compter sur moi.',
       'J’aime savoir ce que deviennent mes clients. Puis-je vous être utile en ce moment ?',
       'Quelles sont les nouvelles ? Si un point sur les prix de votre quartier vous intéresse, je vous le prépare volontiers.',
     ],

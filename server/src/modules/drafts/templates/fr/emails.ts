@@ -67,7 +67,7 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'Juste pour te dire merci',
         paragraphs: [
-          'Cet e-mail n’a qu’un but : te remercier. Travailler à son compte est bien plus agréable avec des gens comme toi autour de soi.',
+          'Cet e-mail n’a qu’un but : te remercier. Travailler à mon compte est bien plus agréable avec des gens comme toi autour de moi.',
           '{segmentOffer}',
         ],
       },
@@ -115,7 +115,7 @@ export const emails: TemplateCatalog['emails'] = {
       {
         subject: 'Et si on se voyait ?',
         paragraphs: [
-          'Je me réserve du temps pour voir les gens pour de bon, et j’aimerais beaucoup que tu en fasses partie.',
+          'Je me garde du temps pour voir les gens que j’apprécie, et tu en fais partie.',
           'Café, déjeuner ou simple appel : choisis ce qui te va et dis-moi quand.',
         ],
       },
@@ -165,7 +165,7 @@ export const emails: TemplateCatalog['emails'] = {
         subject: 'Un déménagement en vue autour de toi ?',
         paragraphs: [
           'Une naissance, un nouveau poste, des enfants qui quittent le nid : les proches sont toujours les premiers au courant d’un déménagement.',
-          'Si ça te fait penser à quelqu’un, tu veux bien lui parler de moi ? Je promets des conseils sincères, sans aucune pression.',
+          'Si ça te fait penser à quelqu’un, tu veux bien lui parler de moi ? Je lui promets des conseils sincères, sans aucune pression.',
         ],
       },
       {
@@ -205,8 +205,9 @@ export const emails: TemplateCatalog['emails'] = {
 
 export const segmentOffers: TemplateCatalog['segmentOffers'] = {
   close: {
-    friendly: 'Et si je peux t’aider, en immobilier ou pour tout autre chose, tu sais où me trouver.',
-    formal: 'Si je peux vous aider, en immobilier comme pour tout autre chose, il vous suffit de me le dire.',
+    friendly: 'Et si je peux t’aider, en immobilier ou pour toute autre chose, tu sais où me trouver.',
+    formal:
+      'Si je peux vous aider, en immobilier comme pour toute autre chose, il vous suffit de me le dire.',
   },
   client: {
     friendly:

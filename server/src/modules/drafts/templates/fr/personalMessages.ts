@@ -15,7 +15,7 @@ export const personalMessages: TemplateCatalog['personalMessages'] = {
   },
   introduction_thanks: {
     friendly: [
-      'merci beaucoup pour la mise en relation. Parler de moi, c’est le plus beau compliment que tu pouvais me faire.',
+      'merci beaucoup pour la mise en relation. Parler de moi, c’est le plus beau compliment que tu puisses me faire.',
       'je te dois un grand merci pour ta recommandation. Ça fait vraiment la différence. Le prochain café est pour moi !',
       'merci d’avoir pensé à moi pour cette mise en relation. Si je peux te rendre la pareille, dis-le-moi.',
     ],
@@ -28,7 +28,7 @@ export const personalMessages: TemplateCatalog['personalMessages'] = {
   meeting: {
     friendly: [
       'ça te dit de prendre un café bientôt ? Donne-moi le jour qui t’arrange, je m’adapte.',
-      'et si on déjeunait ensemble la semaine prochaine ? On aurait le temps de discuter pour de bon.',
+      'et si on déjeunait ensemble la semaine prochaine ? On aurait le temps de discuter tranquillement.',
       'les messages, c’est bien, mais se voir, c’est mieux. Tu aurais une demi-heure ces prochains jours ?',
     ],
     formal: [

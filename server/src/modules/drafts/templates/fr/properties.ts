@@ -27,7 +27,7 @@ export const sellerUpdates: TemplateCatalog['sellerUpdates'] = {
   },
   mandate: {
     friendly: [
-      'j’aimerais te faire un point sur la vente de {ownProperty}. Quand as-tu dix minutes pour un appel ?',
+      'j’aimerais faire le point avec toi sur la vente de {ownProperty}. Quand as-tu dix minutes pour un appel ?',
       'on fait le bilan de la vente de {ownProperty} ? On verra ce qui fonctionne et ce qu’on peut ajuster.',
       'c’est le moment de faire le point sur {ownProperty} : où on en est, et ce qu’on prévoit ensuite. Quel jour t’arrange ?',
     ],

@@ -8,7 +8,7 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
       'merci encore de m’avoir confié {ownProperty}. Y a-t-il quelque chose que j’aurais pu mieux faire ? Tu peux tout me dire !',
     ],
     formal: [
-      'maintenant que la vente de {ownProperty} est conclue, je voulais m’assurer que tout s’est déroulé comme vous l’espériez. Votre avis sincère m’est précieux.',
+      'maintenant que la vente de {ownProperty} est conclue, je voulais m’assurer que tout s’est déroulé comme vous l’espériez. Votre avis m’est précieux.',
       'j’espère que tout se passe bien depuis la signature. S’il reste une question ou une formalité, je vous aide volontiers.',
       'merci encore de m’avoir confié la vente de {ownProperty}. Y a-t-il quelque chose que j’aurais pu mieux faire ?',
     ],
@@ -40,12 +40,12 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
   'prospecting.introduction': {
     friendly: [
       '{selfIntroduction}. J’ai trouvé ton numéro sur ton annonce. Quelques conseils pour ta vente, ça t’intéresse ? Si tu préfères que je ne t’écrive plus, réponds simplement STOP.',
-      '{selfIntroduction}. Ton numéro figurait sur ton annonce, qui a retenu mon attention. Je sais que tu vends en direct, et je réponds volontiers à tes questions. Sinon, réponds STOP et je ne t’écrirai plus.',
+      '{selfIntroduction}. Ton numéro figurait sur ton annonce, qui a retenu mon attention. Je sais que tu vends en direct, et je réponds volontiers à tes questions. Si ça ne t’intéresse pas, réponds STOP et je ne t’écrirai plus.',
       '{selfIntroduction}. Je t’écris au numéro indiqué sur ton annonce. Aurais-tu cinq minutes pour me parler de ta vente ? Pour ne plus recevoir de message, réponds STOP.',
     ],
     formal: [
       '{selfIntroduction}. J’ai trouvé votre numéro sur votre annonce. Puis-je vous envoyer quelques conseils pratiques pour votre vente ? Si vous préférez que je ne vous écrive plus, répondez simplement STOP.',
-      '{selfIntroduction}. Votre numéro figurait sur votre annonce, que j’ai lue avec intérêt. Je respecte votre choix de vendre entre particuliers, et je réponds volontiers à vos questions. Répondez STOP et je ne vous écrirai plus.',
+      '{selfIntroduction}. Votre numéro figurait sur votre annonce, que j’ai lue avec intérêt. Je respecte votre choix de vendre entre particuliers, et je réponds volontiers à vos questions. Pour que je ne vous écrive plus, répondez STOP.',
       '{selfIntroduction}. Je vous écris au numéro indiqué sur votre annonce. Auriez-vous cinq minutes pour me parler de votre vente ? Pour ne plus recevoir de message, répondez STOP.',
     ],
   },
@@ -105,7 +105,7 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
     ],
     formal: [
       'si votre bien est toujours en vente, j’aimerais vous présenter un plan de relance : prix, présentation, acquéreurs à viser. Auriez-vous une demi-heure ?',
-      'gérer une vente pendant deux mois demande beaucoup de temps. Puis-je vous préparer un plan de commercialisation ? Vous resterez entièrement libre d’y donner suite.',
+      'gérer une vente pendant deux mois demande beaucoup de temps. Puis-je vous préparer un plan de commercialisation ? Vous resterez entièrement libre d’y donner suite ou non.',
       'votre bien est-il toujours en vente ? En une demi-heure, je peux vous montrer précisément ce que je ferais dans les 30 prochains jours.',
     ],
   },
@@ -117,7 +117,7 @@ export const sequenceSteps: TemplateCatalog['sequenceSteps'] = {
     ],
     formal: [
       'ce message sera le dernier. Si vous avez vendu, toutes mes félicitations. Sinon, souhaitez-vous que nous voyions ensemble comment je peux vous aider ?',
-      'je ne voudrais pas vous importuner, aussi ne vous écrirai-je plus. Si vous souhaitez un accompagnement, maintenant ou plus tard, un message suffira.',
+      'je ne voudrais pas vous importuner, je ne vous écrirai donc plus. Si vous souhaitez un accompagnement, maintenant ou plus tard, un message suffira.',
       'trois mois ont passé, et je me permets de vous le demander une dernière fois : souhaitez-vous me confier votre vente ? Quelle que soit votre décision, je vous souhaite une pleine réussite.',
     ],
   },
