@@ -22,6 +22,12 @@ const OFF_CADENCE_INTERVALS: Record<Segment, number> = {
   recruitment: 3,
 };
 
+interface GeneratedContact {
+  id: string;
+  segment: Segment;
+  isOnCadence: boolean;
+}
+
 function generateUniqueName(builder: AccountBuilder): string {
   const name = `${builder.random.pickItem(FIRST_NAMES)} ${builder.random.pickItem(LAST_NAMES)}`;
   return filterByField(builder.records.contacts, 'name', name).length === 0
@@ -43,7 +49,7 @@ function generateContact(builder: AccountBuilder, segment: Segment): ContactSeed
 }
 
 /** Returns touches on weekdays, about one cadence apart, newest first. */
-function generateTouches(builder: AccountBuilder, segment: Segment, isOnCadence: boolean): TouchSeed[] {
+function generateTouches(builder: AccountBuilder, { segment, isOnCadence }: GeneratedContact): TouchSeed[] {
   const { random } = builder;
   const cadenceDays = DEFAULT_CADENCE_DAYS[segment];
   const touches: TouchSeed[] = [];
@@ -71,24 +77,30 @@ function incrementWeekCount(countsByWeek: Map<CalendarDate, number>, date: Calen
   return count;
 }
 
+function addSegmentContacts(
+  builder: AccountBuilder,
+  segment: Segment,
+  segmentSize: number,
+): GeneratedContact[] {
+  const missingCount = segmentSize - filterByField(builder.records.contacts, 'segment', segment).length;
+  return Array.from({ length: missingCount }, (_, index) => ({
+    id: addContact(builder, generateContact(builder, segment)),
+    segment,
+    isOnCadence: (index + 1) % OFF_CADENCE_INTERVALS[segment] !== 0,
+  }));
+}
+
 /** Adds contacts with a touch history until each segment has the size given in `segmentSizes`. */
 export function fillSegments(builder: AccountBuilder, segmentSizes: Record<Segment, number>): void {
+  // Touches consume a number of random values that depends on the weekday, so the contacts come first.
+  const contacts = SEGMENTS.flatMap((segment) => addSegmentContacts(builder, segment, segmentSizes[segment]));
+
   const touchCounts = new Map<CalendarDate, number>();
   for (const touch of builder.records.touches.values()) incrementWeekCount(touchCounts, touch.localDate);
-
-  for (const segment of SEGMENTS) {
-    const missingCount =
-      segmentSizes[segment] - filterByField(builder.records.contacts, 'segment', segment).length;
-    for (let position = 1; position <= missingCount; position += 1) {
-      const contactId = addContact(builder, generateContact(builder, segment));
-      for (const touch of generateTouches(
-        builder,
-        segment,
-        position % OFF_CADENCE_INTERVALS[segment] !== 0,
-      )) {
-        const touchCount = incrementWeekCount(touchCounts, builder.getDate(touch.daysAgo));
-        if (touchCount <= MAX_TOUCHES_PER_WEEK) addTouch(builder, contactId, touch);
-      }
+  for (const contact of contacts) {
+    for (const touch of generateTouches(builder, contact)) {
+      const touchCount = incrementWeekCount(touchCounts, builder.getDate(touch.daysAgo));
+      if (touchCount <= MAX_TOUCHES_PER_WEEK) addTouch(builder, contact.id, touch);
     }
   }
 }

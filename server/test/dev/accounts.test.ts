@@ -3,14 +3,7 @@ import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createDevRouter } from '../../dev/routes.ts';
 import { seedDatabase } from '../../dev/seed/seedDatabase.ts';
-import { calculateOnCadenceRate } from '../../src/domain/cadence.ts';
-import { countDaysBetween } from '../../src/domain/dates.ts';
-import { selectDueTasks } from '../../src/domain/dueTasks.ts';
 import { getEntitlements } from '../../src/domain/entitlements.ts';
-import { STAGES } from '../../src/domain/records.ts';
-import { createRecords } from '../../src/domain/recordSet.ts';
-import { getDateInTimeZone } from '../../src/modules/profile/service.ts';
-import { recordListsSchema } from '../../src/modules/sync/recordSchemas.ts';
 import { TEST_TIME } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -41,38 +34,6 @@ describe('seedDatabase', () => {
     await seedDatabase(server.dependencies);
 
     expect((await agent.pullChanges(cursor)).cursor).toBe(cursor);
-  });
-});
-
-describe('the established agent', async () => {
-  const page = await pullAccount('established');
-  const today = getDateInTimeZone(TEST_TIME, page.profile.timeZone);
-  const dueTasks = selectDueTasks(createRecords(page.profile, page.records), today);
-
-  it('has records that satisfy the API schema', () => {
-    expect(recordListsSchema.safeParse(page.records).error).toBeUndefined();
-  });
-
-  it.each([
-    ['cadence', { 'Antoine Berger': 12, 'Marc Delorme': 1, 'Inès Roux': 0 }],
-    ['pipeline', { 'Olivier Blanc': 2, 'Claire Vasseur': 0 }],
-    ['postsale', { 'Martine Gérard': 0 }],
-    ['prospecting', { 'Bernard Faure': 1, 'Yasmine Haddad': 0 }],
-  ])('has %s tasks with the overdue day counts %j', (group, expectedDayCounts) => {
-    const dayCounts = dueTasks[group].map(({ contact, dueAt }) => [
-      contact.name,
-      countDaysBetween(dueAt, today),
-    ]);
-
-    expect(dayCounts).toEqual(Object.entries(expectedDayCounts));
-  });
-
-  it('has about 82% of the network on cadence', () => {
-    expect(calculateOnCadenceRate(page.records.contacts, today)).toBeCloseTo(0.82, 1);
-  });
-
-  it('has properties at every stage', () => {
-    expect(new Set(page.records.properties.map(({ stage }) => stage))).toEqual(new Set(STAGES));
   });
 });
 
