@@ -4,7 +4,7 @@ import type { BuyerCriteria, PropertyDetails } from './records.ts';
 export const MIN_MATCH_SCORE = 60;
 
 /** `slightlyOver` is at most 10% above `budgetMax`, and `over` is more than that. */
-export type BudgetFit = 'within' | 'slightlyOver' | 'over' | 'under' | 'blank';
+type BudgetFit = 'within' | 'slightlyOver' | 'over' | 'under' | 'blank';
 
 const BUDGET_TOLERANCE_PERCENT = 10;
 const BUDGET_POINTS: Record<BudgetFit, number> = {
@@ -33,8 +33,9 @@ function getBudgetFit({ budgetMin, budgetMax }: BuyerCriteria, price: number): B
   return (price - budgetMax) * 100 <= budgetMax * BUDGET_TOLERANCE_PERCENT ? 'slightlyOver' : 'over';
 }
 
+/** A city without letters or digits, such as `?`, counts as blank. */
 export function getBuyerCityKey({ city }: BuyerCriteria): string | null {
-  return city === null ? null : getCityKey(city);
+  return getCityKey(city ?? '') || null;
 }
 
 /** `isCityMet` is a parameter so that a caller with many pairs computes each city key once. */

@@ -42,3 +42,7 @@ it.each([
 it('treats a blank budgetMin as no lower bound', () => {
   expect(calculateTestScore({ budgetMin: null }, { price: 1 })).toBe(100);
 });
+
+it('does not match a city of punctuation with a property that has no city', () => {
+  expect(calculateTestScore({ city: '?' }, { city: '' })).toBe(75);
+});
