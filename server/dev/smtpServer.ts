@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
-export interface LocalSmtpServer {
+interface LocalSmtpServer {
   url: string;
   stopServer: () => Promise<void>;
 }

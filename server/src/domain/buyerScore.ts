@@ -8,7 +8,7 @@ const MAX_CRITERIA_POINTS = 30;
 const SEARCH_FIELDS = ['budgetMin', 'budgetMax', 'city', 'type', 'roomsMin'] as const;
 const CRITERIA_FIELDS = [...SEARCH_FIELDS, 'financing', 'urgency'] as const;
 
-export interface BuyerScoreBreakdown {
+interface BuyerScoreBreakdown {
   financing: number;
   urgency: number;
   criteria: number;

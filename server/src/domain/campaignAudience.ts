@@ -14,7 +14,7 @@ export interface AudienceEntry<C extends AudienceContact = Contact> {
 }
 
 /** Sets of addresses, as `getEmailKey` returns them. */
-export type BlockedEmails = Record<Exclude<BlockReason, 'no_email'>, ReadonlySet<string>>;
+type BlockedEmails = Record<Exclude<BlockReason, 'no_email'>, ReadonlySet<string>>;
 
 export function getEmailKey(email: string): string {
   return email.toLowerCase();

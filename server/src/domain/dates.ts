@@ -38,3 +38,7 @@ export function isWeekend(date: CalendarDate): boolean {
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, -getWeekdayIndex(date));
 }
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 7)}-01`;
+}

@@ -11,7 +11,7 @@ import type { Buyer, Property, Stage } from './records.ts';
 import type { Records } from './recordSet.ts';
 import { compareStrings } from './text.ts';
 
-export type MatchRecords = Pick<Records, 'buyers' | 'properties' | 'matches'>;
+type MatchRecords = Pick<Records, 'buyers' | 'properties' | 'matches'>;
 
 /** An active buyer and an open property that score at least `MIN_MATCH_SCORE`. */
 export interface ScoredMatch {

@@ -11,7 +11,9 @@ export const FOLLOW_UP_DAYS: Record<Stage, number | null> = {
   lost: null,
 };
 
-export function isOpenStage(stage: Stage): boolean {
+export type OpenStage = Exclude<Stage, 'sold' | 'lost'>;
+
+export function isOpenStage(stage: Stage): stage is OpenStage {
   return stage !== 'sold' && stage !== 'lost';
 }
 

@@ -29,9 +29,9 @@ export type FinancingStatus = (typeof FINANCING_STATUSES)[number];
 export type Urgency = (typeof URGENCIES)[number];
 export type SequenceKind = (typeof SEQUENCE_KINDS)[number];
 export type SequenceStatus = (typeof SEQUENCE_STATUSES)[number];
-export type StoredTaskKind = (typeof STORED_TASK_KINDS)[number];
+type StoredTaskKind = (typeof STORED_TASK_KINDS)[number];
 export type TaskKind = (typeof TASK_KINDS)[number];
-export type TaskStatus = (typeof TASK_STATUSES)[number];
+type TaskStatus = (typeof TASK_STATUSES)[number];
 export type CloseReason = (typeof CLOSE_REASONS)[number];
 
 export interface Profile {
@@ -103,7 +103,7 @@ export interface Touch extends OwnedRecord {
   taskKind: TaskKind | null;
 }
 
-export interface StageChange {
+interface StageChange {
   stage: Stage;
   date: CalendarDate;
   /** Lets a replayed mutation detect that it is already in the history. */

@@ -31,7 +31,7 @@ const STEP_TITLES: readonly string[] = [
 /** A post-sale step that is later than this when the sale is entered is skipped. */
 const MAX_POST_SALE_OVERDUE_DAYS = 30;
 
-export interface PlannedStep<Title extends StepTitle = StepTitle> {
+interface PlannedStep<Title extends StepTitle = StepTitle> {
   title: Title;
   dueAt: CalendarDate;
   status: 'open' | 'skipped';

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './dates.ts';
+import { getMonthStart, type CalendarDate } from './dates.ts';
 import { FULL_RATE } from './limits.ts';
 import {
   isInRange,
@@ -65,7 +65,7 @@ function countTouchedProspects({ contacts, touches }: ActivityRecords, range: Da
 
 /** Counts from the first day of the month to `today`, so a sale dated in the future is left out. */
 export function calculateMonthActuals(records: ActivityRecords, today: CalendarDate): FunnelCounts {
-  const range = { startDate: `${today.slice(0, 7)}-01`, endDate: today };
+  const range = { startDate: getMonthStart(today), endDate: today };
   const properties = [...records.properties.values()];
   return {
     contacts: countTouchedProspects(records, range),

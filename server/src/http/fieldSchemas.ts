@@ -4,7 +4,7 @@ import { LIMITS } from '../domain/limits.ts';
 import { LOCALES } from '../domain/records.ts';
 
 /** PostgreSQL cannot store U+0000 or a lone surrogate. Neither is visible text. */
-export function removeUnstorableCharacters(text: string): string {
+function removeUnstorableCharacters(text: string): string {
   return text.replaceAll('\0', '').replace(/\p{Surrogate}/gu, '');
 }
 

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { DOCUMENTED_ROUTES } from '../support/openApiRoutes.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
   BAD_BODY_TEXTS,
@@ -12,7 +13,6 @@ import {
   generateAsciiTexts,
   generateJsonValues,
 } from './badValues.ts';
-import { DOCUMENTED_ROUTES } from './openApiRoutes.ts';
 import { createRouteAgent, VALID_INPUTS } from './validRequests.ts';
 
 const SEED = Number(process.env.SEED ?? 1);

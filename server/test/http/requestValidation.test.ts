@@ -122,21 +122,3 @@ describe('a malformed request', () => {
     expect(response.body.message).not.toContain('Delorme');
   });
 });
-
-describe('routing', () => {
-  it('answers GET /health without a token', async () => {
-    expect((await server.anonymousApi.get('/health').expect(200)).body).toEqual({ status: 'ok' });
-  });
-
-  it('answers an unknown path with a JSON 404', async () => {
-    const { api } = await server.signIn();
-
-    expect((await api.get('/unknown').expect(404)).body.code).toBe('not_found');
-  });
-
-  it('forbids caching of records', async () => {
-    const { api } = await server.signIn();
-
-    expect((await api.get('/sync')).headers['cache-control']).toBe('no-store');
-  });
-});

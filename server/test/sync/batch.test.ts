@@ -142,6 +142,16 @@ describe('a database error', () => {
 });
 
 describe('a repeated request', () => {
+  it('gets 409 for a mutation that was already applied', async () => {
+    const agent = await server.signIn();
+    const mutation = createContactMutation();
+    await agent.pushMutations([mutation]);
+
+    const results = await agent.pushMutations([mutation]);
+
+    expect(results).toEqual([{ id: mutation.id, status: 409, code: 'already_applied' }]);
+  });
+
   it('does not overwrite a later update', async () => {
     const agent = await server.signIn();
     const id = randomUUID();

@@ -9,7 +9,7 @@ import {
   createTestTask,
   createTestTouch,
 } from '../support/factories.ts';
-import { createTouchMutation } from '../support/mutationFactories.ts';
+import { createLeadMutation, createTouchMutation } from '../support/mutationFactories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createSyncClient, saveRecords } from './syncClient.ts';
 
@@ -149,6 +149,17 @@ describe('a tombstone', () => {
     await agent.pushMutations([createContactMutation({ id, name: 'Recreated' })]);
 
     expect((await client.pullRecords()).contacts.get(id).name).toBe('Recreated');
+  });
+
+  it('is written for a deleted contact, their lead and its seven tasks', async () => {
+    const agent = await signInWithContacts(1);
+    const [contactId] = agent.contactIds;
+    await agent.pushMutations([createLeadMutation({ contactId })]);
+    const { cursor } = await agent.pullChanges();
+
+    await agent.pushMutations([createTestMutation('contact.delete', { id: contactId })]);
+
+    expect((await agent.pullChanges(cursor)).deletions).toHaveLength(9);
   });
 
   it('is written for the coach task of a deleted contact', async () => {

@@ -12,7 +12,7 @@ export const STATUS_BY_REJECTION_CODE = {
 
 export type RejectionCode = keyof typeof STATUS_BY_REJECTION_CODE;
 
-export interface Rejection {
+interface Rejection {
   ok: false;
   code: RejectionCode;
 }

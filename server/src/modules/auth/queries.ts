@@ -10,7 +10,7 @@ export interface AccountRow {
   deletedAt: Timestamp | null;
 }
 
-export interface SessionRow {
+interface SessionRow {
   ownerId: string;
   expiresAt: Timestamp;
 }

@@ -16,7 +16,7 @@ import { isAddressMailed, markRecipientSending, selectNextQueuedRecipient } from
 import type { SkipReason } from './schemas.ts';
 import { readCampaign } from './service.ts';
 
-export type Claim = { position: number } & ({ mail: OutgoingMail } | { skipReason: SkipReason });
+type Claim = { position: number } & ({ mail: OutgoingMail } | { skipReason: SkipReason });
 
 /** Applies the audience rules again, since the contact can have changed after the campaign was queued. */
 async function findBlockReason(

@@ -2,7 +2,7 @@ import type { OwnerTransaction } from '../../db/transactions.ts';
 import type { Timestamp } from '../../domain/dates.ts';
 import type { CampaignRecipient, DeliveryResult } from './schemas.ts';
 
-export interface QueuedRecipient {
+interface QueuedRecipient {
   position: number;
   contactId: string | null;
   unsubscribeToken: string;

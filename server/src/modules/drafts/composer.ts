@@ -1,19 +1,14 @@
+import { FIRST_NAME_PLACEHOLDER } from '../../domain/campaignMessage.ts';
 import { countDaysBetween, type CalendarDate } from '../../domain/dates.ts';
 import type { DraftTone, EmailPurpose } from '../../domain/drafts.ts';
 import { getGreetingName, getShortName } from '../../domain/names.ts';
+import type { OpenStage } from '../../domain/pipeline.ts';
 import type { Contact, Locale, PropertyDetails, PropertyType, Segment } from '../../domain/records.ts';
 import type { StepTitle } from '../../domain/sequences.ts';
 import type { DraftResponse } from './schemas.ts';
 import { en } from './templates/en/index.ts';
 import { fr } from './templates/fr/index.ts';
-import type {
-  OpenStage,
-  PersonalPurpose,
-  Phrases,
-  Template,
-  TemplateCatalog,
-  VersionIndex,
-} from './templates/types.ts';
+import type { PersonalPurpose, Phrases, Template, TemplateCatalog, VersionIndex } from './templates/types.ts';
 
 const CATALOGS: Record<Locale, TemplateCatalog> = { en, fr };
 
@@ -37,7 +32,7 @@ export interface MessageFacts {
   today: CalendarDate;
 }
 
-export interface DraftStyle {
+interface DraftStyle {
   locale: Locale;
   tone: DraftTone;
   versionIndex: VersionIndex;
@@ -110,8 +105,10 @@ export function composeEmail(
 ): DraftResponse {
   const { emails, segmentOffers, phrases } = CATALOGS[locale];
   const { subject, paragraphs } = emails[purpose][tone][versionIndex];
-  const text = [phrases.formatGreeting('{firstName}', tone), ...paragraphs, phrases.closings[tone]].join(
-    '\n\n',
-  );
+  const text = [
+    phrases.formatGreeting(FIRST_NAME_PLACEHOLDER, tone),
+    ...paragraphs,
+    phrases.closings[tone],
+  ].join('\n\n');
   return { subject, body: fillPlaceholders(text, { segmentOffer: segmentOffers[segment][tone] }) };
 }

@@ -28,7 +28,7 @@ async function loadSellerTopic(
   contact: Contact,
 ): Promise<MessageTopic> {
   const { sellerId, stage, type } = await loadRecord(transaction, 'properties', propertyId);
-  if (sellerId !== contact.id || stage === 'sold' || stage === 'lost')
+  if (sellerId !== contact.id || !isOpenStage(stage))
     throw new HttpError(
       'invalid_input',
       `expected an open property of the contact: propertyId=${propertyId}`,

@@ -1,5 +1,5 @@
 import { hasReminders } from '../../../domain/cadence.ts';
-import { countDaysBetween, type CalendarDate } from '../../../domain/dates.ts';
+import { countDaysBetween, getMonthStart, type CalendarDate } from '../../../domain/dates.ts';
 import { filterByField, type Records } from '../../../domain/recordSet.ts';
 import {
   calculateMonthActuals,
@@ -13,7 +13,7 @@ const DAYS_PER_MONTH = 30;
 
 /** When the month's contacts are behind the simulator's pace, suggests the prospects left, then a new one. */
 export function suggestPaceActions(records: Records, today: CalendarDate): Suggestion[] {
-  const monthStart = `${today.slice(0, 7)}-01`;
+  const monthStart = getMonthStart(today);
   const monthlyTarget = calculateMonthlyTargets(calculateYearlyTargets(records.profile)).contacts;
   const expectedCount = Math.floor((monthlyTarget * countDaysBetween(monthStart, today)) / DAYS_PER_MONTH);
   const actualCount = calculateMonthActuals(records, today).contacts;

@@ -1,6 +1,7 @@
 import type { DraftTone, EmailPurpose } from '../../../domain/drafts.ts';
-import type { PropertyDetails, PropertyType, Segment, Stage } from '../../../domain/records.ts';
-import type { PostSaleStepTitle, ProspectingStepTitle } from '../../../domain/sequences.ts';
+import type { OpenStage } from '../../../domain/pipeline.ts';
+import type { PropertyDetails, PropertyType, Segment } from '../../../domain/records.ts';
+import type { StepTitle } from '../../../domain/sequences.ts';
 
 export const VERSION_INDEXES = [0, 1, 2] as const;
 
@@ -12,16 +13,15 @@ export type VersionIndex = (typeof VERSION_INDEXES)[number];
  */
 export type Template<Version = string> = Record<DraftTone, [Version, Version, Version]>;
 
-export type Recency = 'unknown' | 'recent' | 'elapsed';
-export type OpenStage = Exclude<Stage, 'sold' | 'lost'>;
+type Recency = 'unknown' | 'recent' | 'elapsed';
 export type PersonalPurpose = 'thanks' | 'introduction_thanks' | 'meeting' | 'referral_request' | 'birthday';
 
-export interface Email {
+interface Email {
   subject: string;
   paragraphs: string[];
 }
 
-export interface Duration {
+interface Duration {
   unit: 'week' | 'month';
   count: number;
 }
@@ -48,7 +48,7 @@ export interface TemplateCatalog {
   personalMessages: Record<PersonalPurpose, Template>;
   sellerUpdates: Record<OpenStage, Template>;
   propertyMatch: Template;
-  sequenceSteps: Record<PostSaleStepTitle | ProspectingStepTitle, Template>;
+  sequenceSteps: Record<StepTitle, Template>;
   emails: Record<EmailPurpose, Template<Email>>;
   /** The paragraph of an email that depends on who receives it. */
   segmentOffers: Record<Segment, Record<DraftTone, string>>;
