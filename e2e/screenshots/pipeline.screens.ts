@@ -60,6 +60,8 @@ test('a property with long names, offline', async ({ device, agent, captureScree
   await markPropertySold(agent, await createProperty(agent, { ...fields, sellerId }), getDateFromToday(20));
   await device.launchApp(agent, '/pipeline');
   await device.getText(fields.title).waitFor();
+  // A sync cycle that succeeds after the disconnection would hide the offline banner.
+  await device.page.waitForLoadState('networkidle');
   await device.setOffline(true);
   await captureScreen('pipeline-long-offline', device.getText(t('sync.offlineTitle')));
   await selectStage(device, t('terms.stage.agreement'));

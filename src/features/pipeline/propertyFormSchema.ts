@@ -28,7 +28,7 @@ export const propertyFormSchema = z
     details: { ...details, rooms: rooms ?? 0 },
   }));
 
-export type PropertyFormInput = z.input<typeof propertyFormSchema>;
+type PropertyFormInput = z.input<typeof propertyFormSchema>;
 export type PropertyFormOutput = z.output<typeof propertyFormSchema>;
 
 export function buildPropertyFormInput(property: Partial<Property>): PropertyFormInput {

@@ -22,6 +22,7 @@ export function getPropertyTypeOptions(): ChipOption<PropertyType>[] {
 
 /** Such as `Flat · 3 rooms · Lyon`. */
 export function describeProperty({ type, rooms, city }: PropertyDetails): string {
+  if (type === 'flat' && rooms > 0) return `${t('pipeline.flatSize', { count: rooms })} · ${city}`;
   return [t(`terms.propertyType.${type}`), rooms > 0 && t('units.rooms', { count: rooms }), city]
     .filter(Boolean)
     .join(' · ');

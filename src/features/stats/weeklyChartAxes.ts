@@ -5,7 +5,7 @@ const MAX_MONTH_LABEL_COUNT = 6;
 /** A month whose first label would be closer than this to the next month's gets none. */
 const MIN_WEEKS_BETWEEN_LABELS = 2;
 
-export interface WeekLabel {
+interface WeekLabel {
   weekIndex: number;
   date: CalendarDate;
   dateStyle: 'shortDayAndMonth' | 'month';

@@ -1,6 +1,7 @@
 import { createMessageTones } from './pipeline';
 
 export const prospecting = {
+  summary_zero: 'No private sellers in progress',
   summary_one: '{{count}} private seller · {{dueCount}} due',
   summary_other: '{{count}} private sellers · {{dueCount}} due',
   add: 'Add a lead',

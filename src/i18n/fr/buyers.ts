@@ -52,6 +52,7 @@ export const buyers: typeof english = {
     matchesTab: 'Rapprochements · {{count}}',
     scoreTitle: 'Score de qualification',
     level: { high: 'Projet solide', mid: 'En bonne voie', low: 'Projet à mûrir' },
+    archivedLevel: 'Ne cherche plus',
     scorePart: { financing: 'Financement', urgency: 'Délai', criteria: 'Critères' },
     points: '{{points}} sur {{maxPoints}}',
     improvementsTitle: 'Pour faire monter le score',

@@ -2,7 +2,9 @@ import type { pipeline as english } from '../en/pipeline';
 
 export const pipeline: typeof english = {
   sections: { pipeline: 'Biens', prospecting: 'Pige' },
-  summary: '{{propertyCount}} en cours · {{value}}',
+  summary_zero: 'Aucun bien en cours',
+  summary_one: '{{count}} en cours · {{value}}',
+  summary_other: '{{count}} en cours · {{value}}',
   add: 'Ajouter un bien',
   addFirst: 'Ajouter votre premier bien',
   searchPlaceholder: 'Adresse, ville ou vendeur',
@@ -39,6 +41,8 @@ export const pipeline: typeof english = {
     sold: 'Marquez un bien comme vendu pour lancer son suivi après-vente.',
     lost: 'Les ventes qui n’aboutissent pas restent ici, prêtes à reprendre.',
   },
+  flatSize_one: 'Appartement T{{count}}',
+  flatSize_other: 'Appartement T{{count}}',
   askingPrice: 'Prix demandé',
   seller: 'Vendeur',
   sellerIntroducedBy: 'Vendeur · via {{name}}',

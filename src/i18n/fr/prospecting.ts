@@ -1,6 +1,7 @@
 import type { prospecting as english } from '../en/prospecting';
 
 export const prospecting: typeof english = {
+  summary_zero: 'Aucun particulier suivi',
   summary_one: '{{count}} particulier · {{dueCount}} à relancer',
   summary_other: '{{count}} particuliers · {{dueCount}} à relancer',
   add: 'Ajouter une pige',
@@ -77,7 +78,7 @@ export const prospecting: typeof english = {
     action: 'Classer',
     subtitle: 'Choisissez un motif. Le suivi s’arrêtera.',
     reasons: {
-      not_interested: 'Pas d’intérêt',
+      not_interested: 'Ne donne pas suite',
       sold_privately: 'Vendu entre particuliers',
       other_agent: 'Mandat signé ailleurs',
       do_not_contact: 'Refuse tout contact',
@@ -101,7 +102,7 @@ export const prospecting: typeof english = {
     },
   },
   checklist: {
-    title: 'Envoyer la liste des documents',
+    title: 'Lister les documents',
     advice:
       'Rendez service avant de demander. Un dossier incomplet retarde bien des ventes entre particuliers.',
     message: {
@@ -112,7 +113,7 @@ export const prospecting: typeof english = {
     },
   },
   firstWeek: {
-    title: 'Faire le point à une semaine',
+    title: 'Faire un premier point',
     advice:
       'La première semaine apporte le plus d’appels. Demandez combien ont donné une visite, puis écoutez.',
     message: {

@@ -125,6 +125,15 @@ describe('detail', () => {
     },
   );
 
+  it('describes an archived buyer as no longer looking', async () => {
+    await renderWithBuyer('/buyers/buyer');
+
+    await pressControl('More actions');
+    await pressControl(/^Archive/);
+
+    expect(screen.getByText('No longer looking')).toBeOnTheScreen();
+  });
+
   it('restores a deleted buyer on Undo', async () => {
     const app = await renderWithBuyer('/buyers/buyer');
     await pressControl('More actions');

@@ -195,6 +195,12 @@ it('offers the day-7 message from the day of the sale', async () => {
   expect(screen.getByRole('button', { name: 'WhatsApp' })).toBeEnabled();
 });
 
+it('says in words that a post-sale step is late', async () => {
+  await renderApp({ path: PROPERTY_PATH, records: createSaleRecords('2026-12-30') });
+
+  expect(screen.getByText('2 days late')).toBeOnTheScreen();
+});
+
 it('fills in a suggested city', async () => {
   await renderApp({ path: '/properties/new', records: createPropertyRecords() });
 

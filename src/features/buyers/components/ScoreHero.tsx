@@ -53,7 +53,9 @@ export function ScoreHero({ buyer }: { buyer: Buyer }): ReactNode {
             {t('buyers.detail.scoreTitle')}
           </Text>
           <Text variant="title" color="onHero">
-            {t(`buyers.detail.level.${getScoreLevel(score)}`)}
+            {buyer.archivedAt === null
+              ? t(`buyers.detail.level.${getScoreLevel(score)}`)
+              : t('buyers.detail.archivedLevel')}
           </Text>
         </Column>
         <ProgressRing

@@ -76,7 +76,7 @@ export function PropertyBoard(): ReactNode {
     <PipelineHeader
       section="pipeline"
       subtitle={t('pipeline.summary', {
-        propertyCount: openProperties.length,
+        count: openProperties.length,
         value: formatCompactMoney(sumPrices(openProperties)),
       })}
       search={{ query, onChange: setQuery }}

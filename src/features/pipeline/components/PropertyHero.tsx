@@ -11,6 +11,9 @@ import type { Property } from '@domain/records';
 import { FUNNEL_STAGES } from '../propertyLists';
 import { describeCommission, describePropertyStatus, describeStageProgress } from '../propertyTexts';
 
+/** The screen's header truncates a longer title on a small phone, so the hero repeats it in full. */
+const MAX_HEADER_TITLE_LENGTH = 20;
+
 export function PropertyHero({ property }: { property: Property }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -20,6 +23,9 @@ export function PropertyHero({ property }: { property: Property }): ReactNode {
   const isOpen = isOpenStage(property.stage);
   return (
     <HeroCard gap={12}>
+      {property.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <Text variant="bodyStrong" color="onHero">{`${property.title}, ${property.city}`}</Text>
+      )}
       <Column gap={2}>
         <Text variant="caption" color="heroCaption">
           {t('pipeline.askingPrice')}

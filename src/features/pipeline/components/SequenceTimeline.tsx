@@ -66,6 +66,11 @@ function StepItem({ step, contact, isCurrent, isExpanded, isLast }: StepItemProp
       dateColor={dueTone}
       isLast={isLast}
     >
+      {dueTone && step.kind === 'postsale' && (
+        <Text variant="label" color={dueTone}>
+          {formatDueDate(step.dueAt, today)}
+        </Text>
+      )}
       {step.status === 'skipped' && (
         <Text variant="caption" color="secondary">
           {t('pipeline.sequence.skipped')}
