@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '@domain/dates';
+import { addDays, getMonthStart, type CalendarDate } from '@domain/dates';
 import { calculateRemainingCount, type Entitlements } from '@domain/entitlements';
 import type { Records } from '@domain/recordSet';
 
@@ -33,6 +33,6 @@ export function summarizeUsage(
 
 /** Returns the 1st of the next month. */
 export function getUsageResetDate(today: CalendarDate): CalendarDate {
-  const dateInNextMonth = addDays(`${today.slice(0, 7)}-01`, 31);
-  return `${dateInNextMonth.slice(0, 7)}-01`;
+  const dateInNextMonth = addDays(getMonthStart(today), 31);
+  return getMonthStart(dateInNextMonth);
 }
