@@ -43,9 +43,18 @@ function adaptInputsToBrowser(): void {
   document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 }
 
+/** The stack gives a covered screen `display: none`. FlashList then measures rows of height 0 and renders them all. */
+function preserveCoveredScreenLayout(): void {
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }</style>',
+  );
+}
+
 /** Replaces the device adapters in the browser preview. */
 export function createBrowserServices(apiUrl: string): DeviceServices {
   adaptInputsToBrowser();
+  preserveCoveredScreenLayout();
   return {
     apiUrl,
     storage: AsyncStorage,
