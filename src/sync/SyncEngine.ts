@@ -33,6 +33,8 @@ export class SyncEngine {
   /** The last action's entries, kept from the server while Undo is available. */
   private heldEntries: OutboxEntry[] = [];
   private holdTimer: ReturnType<typeof setTimeout> | undefined;
+  /** A cycle can still succeed after the connection is lost, and must not report the phone as online. */
+  private hasDisconnectedDuringCycle = false;
 
   constructor(private readonly options: SyncEngineOptions) {
     this.outbox = new Outbox(options.storage);
@@ -51,6 +53,7 @@ export class SyncEngine {
   }
 
   setConnected(isConnected: boolean): void {
+    this.hasDisconnectedDuringCycle = !isConnected;
     if (isConnected === this.store.getState().isOnline) return;
     this.store.setState({ isOnline: isConnected });
     if (!isConnected) return;
@@ -180,6 +183,7 @@ export class SyncEngine {
   }
 
   private async runCycle(): Promise<boolean> {
+    this.hasDisconnectedDuringCycle = false;
     this.store.setState({ isSyncing: true });
     try {
       if (this.snapshot === null) await this.loadStorage();
@@ -187,7 +191,7 @@ export class SyncEngine {
       this.store.setState({
         isSyncing: false,
         syncErrorCode: null,
-        isOnline: true,
+        isOnline: !this.hasDisconnectedDuringCycle,
         lastSyncedAt: new Date().toISOString(),
       });
       return true;

@@ -70,3 +70,12 @@ it('does not report a lost connection', async () => {
 
   expect(reportError).not.toHaveBeenCalled();
 });
+
+it('stays offline when the connection is lost while a cycle saves the cache', async () => {
+  const { engine, storage } = await startEngine();
+  jest.spyOn(storage, 'multiSet').mockImplementationOnce(async () => engine.setConnected(false));
+
+  await engine.runSync();
+
+  expect(engine.store.getState().isOnline).toBe(false);
+});

@@ -5,7 +5,7 @@ import { capitalizeFirstLetter, useFormatters } from '@/i18n/formatters';
 import { createThemedStyles } from '@/theme/useTheme';
 import { useToday } from '@/utils/clock';
 import { getLocalDate, getLocalNoon } from '@/utils/localDates';
-import { addDays, getWeekStart, type CalendarDate } from '@domain/dates';
+import { addDays, getMonthStart, getWeekStart, type CalendarDate } from '@domain/dates';
 import { LIMITS } from '@domain/limits';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
@@ -23,7 +23,7 @@ export interface DatePickerOptions {
 
 /** Always returns six weeks from a Monday, so that the sheet keeps its height between months. */
 function listGridDates(visibleDate: CalendarDate): CalendarDate[] {
-  const firstDate = getWeekStart(`${visibleDate.slice(0, 7)}-01`);
+  const firstDate = getWeekStart(getMonthStart(visibleDate));
   return Array.from({ length: 6 * 7 }, (_, index) => addDays(firstDate, index));
 }
 
