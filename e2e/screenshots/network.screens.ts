@@ -113,6 +113,12 @@ test('contact form', async ({ device, agent, captureScreen, t }) => {
   await captureScreen('contact-form-details', device.getText(t('network.form.preferencesSection')));
 });
 
+test('referrer of the first contact', async ({ device, agent, captureScreen, t }) => {
+  await device.launchApp(agent, '/contacts/new');
+  await device.tapControl(matchPrefix(t('network.referrer')));
+  await captureScreen('contact-picker-empty', device.getText(t('contacts.pickerEmptyTitle')));
+});
+
 test('missing contact', async ({ device, agent, captureScreen, t }) => {
   await device.launchApp(agent, '/contacts/unknown');
   await captureScreen('contact-missing', device.getText(t('network.detail.missingTitle')));

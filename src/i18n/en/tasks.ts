@@ -43,8 +43,7 @@ export const tasks = {
   checkIn: {
     close: 'I was just thinking of you. How are you doing? It would be lovely to catch up soon.',
     client: 'I hope all is well with you. How are things at home? If I can help with anything, just ask.',
-    partner:
-      'how is business on your side? I would be glad to compare notes over a coffee one of these days.',
+    partner: 'how is business? I would be glad to compare notes over a coffee one of these days.',
     prospect:
       'how are your property plans coming along? I am happy to answer any question, with no obligation.',
     wider: 'I was thinking of you and wanted to say hello. How have you been?',

@@ -26,17 +26,19 @@ export function FinishedDayCard({
       ? ` ${t('today.finishedWeek', { count: contactCountThisWeek })}`
       : '';
   return (
-    <Card style={styles.finishedCard}>
-      <IconTile icon="checkmark-done" tone="emerald" size={64} />
-      <Column gap={6}>
-        <Text role="heading" variant="title" align="center">
-          {t('today.finishedTitle')}
-        </Text>
-        <Text color="secondary" align="center">
-          {contactCountToday === 0
-            ? t('today.finishedWithoutTouches')
-            : t('today.finishedPeople', { count: contactCountToday }) + weekText}
-        </Text>
+    <Card>
+      <Column gap={12} align="center" style={styles.finishedContent}>
+        <IconTile icon="checkmark-done" tone="emerald" size={64} />
+        <Column gap={6}>
+          <Text role="heading" variant="title" align="center">
+            {t('today.finishedTitle')}
+          </Text>
+          <Text color="secondary" align="center">
+            {contactCountToday === 0
+              ? t('today.finishedWithoutTouches')
+              : t('today.finishedPeople', { count: contactCountToday }) + weekText}
+          </Text>
+        </Column>
       </Column>
     </Card>
   );
@@ -92,7 +94,7 @@ export function WeekAheadCard({ groups }: { groups: readonly TaskGroup[] }): Rea
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  finishedCard: { alignItems: 'center', paddingVertical: 28 },
+  finishedContent: { paddingVertical: 12 },
   bar: { width: 26, minHeight: 4, borderRadius: 7, backgroundColor: colors.chartMuted },
   emptyBar: { backgroundColor: colors.track },
 }));

@@ -13,7 +13,8 @@ import type { DueTask } from '@domain/dueTasks';
 import { SwipeableTask } from './SwipeableTask';
 import { TaskSummary } from './TaskSummary';
 
-const EXIT_DURATION_MS = 150;
+/** Longer than a double tap, whose second tap would otherwise complete the row that moves up. */
+const EXIT_DURATION_MS = 250;
 const CIRCLE_SIZE = 28;
 
 /** Give it the task's id as `key`, so that a recycled list cell starts without the previous task's state. */
