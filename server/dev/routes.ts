@@ -28,7 +28,7 @@ export function createDevRouter(dependencies: DevDependencies): Router {
     const { profile: overrides } = parseInput(accountRequestSchema, request.body);
     const session = await signIn(dependencies, {
       idToken: `dev:${request.params.subject}`,
-      timeZone: 'Europe/Paris',
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       locale: 'en',
       countryCode: 'FR',
     });

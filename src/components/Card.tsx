@@ -4,7 +4,8 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 export function Card({ gap = SPACING.cardGap, style, ...props }: ViewProps & { gap?: number }): ReactNode {
-  return <View style={[useStyles().card, { gap, padding: SPACING.cardPadding }, style]} {...props} />;
+  const styles = useStyles();
+  return <View style={[styles.card, styles.padded, { gap }, style]} {...props} />;
 }
 
 export function Divider(): ReactNode {
@@ -52,6 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
+  padded: { padding: SPACING.cardPadding },
   joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   divider: { height: 1, backgroundColor: colors.border },

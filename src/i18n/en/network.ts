@@ -12,6 +12,7 @@ export const network = {
       dueDate: 'Sort by due date',
       name: 'Sort by name',
     },
+    rowCaption: '{{segment}} · {{lastTouch}}',
     neverTouched: 'no touch yet',
     paused: 'Paused',
     refused: 'Do not contact',

@@ -14,6 +14,7 @@ export const network: typeof english = {
       dueDate: 'Trier par date de relance',
       name: 'Trier par nom',
     },
+    rowCaption: '{{segment}}, {{lastTouch}}',
     neverTouched: 'aucun échange',
     paused: 'En pause',
     refused: 'Ne pas contacter',

@@ -67,7 +67,12 @@ export function ColumnPager<Value extends string>({
         }
       >
         {options.map((option, index) => (
-          <View key={option.value} aria-hidden={index !== selectedIndex} style={[styles.column, { width }]}>
+          <View
+            key={option.value}
+            collapsable={false}
+            aria-hidden={index !== selectedIndex}
+            style={[styles.column, { width }]}
+          >
             {Math.abs(index - selectedIndex) <= 1 && renderColumn(option.value)}
           </View>
         ))}

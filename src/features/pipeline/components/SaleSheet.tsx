@@ -12,7 +12,6 @@ import { useSheetDiscardGuard } from '@/components/sheets/SheetContext';
 import { SheetHeader } from '@/components/sheets/SheetHeader';
 import { openSheet } from '@/components/sheets/sheetStore';
 import { FormContactField } from '@/features/contacts/components/FormContactField';
-import { useEntitlements } from '@/features/plans/hooks/useEntitlements';
 import { useSubmitMutations } from '@/features/sync/hooks/useSubmitMutations';
 import { useFormatters } from '@/i18n/formatters';
 import { useCollection, useProfile } from '@/sync/hooks';
@@ -28,7 +27,6 @@ function SaleSheet({ property, onClose }: { property: Property; onClose: () => v
   const today = useToday();
   const contacts = useCollection('contacts');
   const { avgCommission } = useProfile();
-  const { hasProAccess } = useEntitlements();
   const submitMutations = useSubmitMutations();
   const isCorrection = property.stage === 'sold';
   const hasSeller = findRecord(contacts, property.sellerId) !== null;
@@ -49,8 +47,7 @@ function SaleSheet({ property, onClose }: { property: Property; onClose: () => v
       ? t('pipeline.sale.correctedToast')
       : t('pipeline.sale.toast', { title: property.title });
     const isSaved = await submitMutations(buildSaleRequests(property.id, sale, today), { undoMessage });
-    // When the plan has ended, the rejection opens the Paywall, which this sheet would cover.
-    if (isSaved || !hasProAccess) onClose();
+    if (isSaved) onClose();
   }
 
   return (

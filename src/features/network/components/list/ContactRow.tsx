@@ -69,7 +69,10 @@ export const ContactRow = memo(function ContactRow({
       aria-checked={isSelected}
       label={[contact.name, segmentText, lastTouchText, dueStatus.label].join(', ')}
       title={contact.name}
-      caption={`${segmentText} · ${lastTouchText.replaceAll(' ', NO_BREAK_SPACE)}`}
+      caption={t('network.list.rowCaption', {
+        segment: segmentText,
+        lastTouch: lastTouchText.replaceAll(' ', NO_BREAK_SPACE),
+      })}
       leading={<ContactAvatar contact={contact} />}
       trailing={isSelecting ? <CheckCircle isChecked={isSelected} /> : <DueStatusLabel {...dueStatus} />}
       onPress={isSelecting ? toggleSelection : () => openContact(contact.id)}
