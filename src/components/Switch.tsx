@@ -13,7 +13,8 @@ export function Switch({ label, ...props }: SwitchProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeSwitch
-      aria-label={label}
+      accessible
+      accessibilityLabel={label}
       trackColor={{ false: colors.outline, true: colors.accent }}
       thumbColor={colors.onHero}
       {...props}
