@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -29,6 +29,8 @@ export function ColumnPager<Value extends string>({
 }: ColumnPagerProps<Value>): ReactNode {
   const { width } = useWindowDimensions();
   const selectedIndex = options.findIndex((option) => option.value === value);
+  // The neighbours mount after the selected column is on screen.
+  const mountDistance = useDeferredValue(1, 0);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrolledIndex = useRef(selectedIndex);
   const [initialOffset] = useState({ x: selectedIndex * width, y: 0 });
@@ -73,7 +75,7 @@ export function ColumnPager<Value extends string>({
             aria-hidden={index !== selectedIndex}
             style={[styles.column, { width }]}
           >
-            {Math.abs(index - selectedIndex) <= 1 && renderColumn(option.value)}
+            {Math.abs(index - selectedIndex) <= mountDistance && renderColumn(option.value)}
           </View>
         ))}
       </ScrollView>
