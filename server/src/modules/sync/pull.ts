@@ -3,8 +3,8 @@ import { runOwnerSnapshot } from '../../db/transactions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Deletion } from '../../domain/recordSet.ts';
 import { readOwner } from '../profile/service.ts';
-import { decodeCursor, encodeCursor, getVersionEndKey, type SyncTable } from './cursor.ts';
-import { selectPageEndKey, selectRowsInRange } from './pullQueries.ts';
+import { decodeCursor, encodeCursor, getVersionEndKey } from './cursor.ts';
+import { selectPageEndKey, selectRowsInRange, type SyncTable } from './pullQueries.ts';
 import { selectEachCollection } from './recordQueries.ts';
 import type { PullResponse } from './schemas.ts';
 

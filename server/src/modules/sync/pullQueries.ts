@@ -1,9 +1,15 @@
 import type pg from 'pg';
 import type { OwnerTransaction } from '../../db/transactions.ts';
-import { getTableBound, SYNC_TABLES, type SyncKey, type SyncTable } from './cursor.ts';
+import { COLLECTIONS } from '../../domain/recordSet.ts';
+import type { SyncKey } from './cursor.ts';
 import { formatSelectList } from './tables.ts';
 
-// The redundant `version >= …` conditions below let the planner use the partial sync index.
+const SYNC_TABLES = [...COLLECTIONS, 'deletions'] as const;
+
+export type SyncTable = (typeof SYNC_TABLES)[number];
+
+/** The redundant `version >= $2` lets the planner use the partial sync index. */
+const AFTER_START_KEY = 'owner_id = $1 AND version >= $2 AND (version, id) > ($2, $3)';
 
 /** Returns the key of the last row of the page after `startKey`, or undefined when no row follows that page. */
 export async function selectPageEndKey(
@@ -11,16 +17,13 @@ export async function selectPageEndKey(
   startKey: SyncKey,
   pageSize: number,
 ): Promise<SyncKey | undefined> {
-  const tableQueries = SYNC_TABLES.map((table, tableIndex) => {
-    const version = `$${3 + 2 * tableIndex}`;
-    const id = `$${4 + 2 * tableIndex}`;
-    return `(SELECT version, ${tableIndex} AS "tableIndex", id FROM keyfolk.${table}
-      WHERE owner_id = $1 AND version >= ${version} AND (version, id) > (${version}, ${id})
-      ORDER BY version, id LIMIT $2::integer + 1)`;
-  });
+  const tableQueries = SYNC_TABLES.map(
+    (table) => `(SELECT version, id FROM keyfolk.${table} WHERE ${AFTER_START_KEY}
+      ORDER BY version, id LIMIT $4::integer + 1)`,
+  );
   const { rows } = await client.query<SyncKey>(
-    `${tableQueries.join(' UNION ALL ')} ORDER BY version, "tableIndex", id OFFSET $2 - 1 LIMIT 2`,
-    [ownerId, pageSize, ...SYNC_TABLES.flatMap((table) => getTableBound(startKey, table))],
+    `${tableQueries.join(' UNION ALL ')} ORDER BY version, id OFFSET $4 - 1 LIMIT 2`,
+    [ownerId, startKey.version, startKey.id, pageSize],
   );
   const [lastKey, nextKey] = rows;
   return nextKey ? lastKey : undefined;
@@ -35,8 +38,8 @@ export async function selectRowsInRange<Row extends pg.QueryResultRow>(
 ): Promise<Row[]> {
   const { rows } = await client.query<Row>(
     `SELECT ${table === 'deletions' ? 'collection, id' : formatSelectList(table)} FROM keyfolk.${table}
-     WHERE owner_id = $1 AND version >= $2 AND (version, id) > ($2, $3) AND (version, id) <= ($4, $5)`,
-    [ownerId, ...getTableBound(startKey, table), ...getTableBound(endKey, table)],
+     WHERE ${AFTER_START_KEY} AND (version, id) <= ($4, $5)`,
+    [ownerId, startKey.version, startKey.id, endKey.version, endKey.id],
   );
   return rows;
 }
