@@ -4,18 +4,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
-import {
-  createPhoneSchema,
-  formatPhoneInput,
-  makeOptional,
-  nameSchema,
-} from '@/components/forms/fieldSchemas';
+import { createPhoneSchema, makeOptional, nameSchema } from '@/components/forms/fieldSchemas';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useSheetDiscardGuard } from '@/components/sheets/SheetContext';
 import { SheetHeader } from '@/components/sheets/SheetHeader';
 import { useCollection, useProfile } from '@/sync/hooks';
 import { selectNewContact, type ContactSelection, type NewContactDetails } from '../contactSelection';
 import { findDuplicateContact } from '../duplicates';
+import { FormPhoneField } from './FormPhoneField';
 
 interface NewContactSheetProps {
   initialName: string;
@@ -49,14 +45,7 @@ export function NewContactSheet({ initialName, onSelect }: NewContactSheetProps)
         label={t('contacts.name')}
         onNext={() => setFocus('phoneE164')}
       />
-      <FormTextField
-        control={control}
-        name="phoneE164"
-        kind="phone"
-        label={t('contacts.phone')}
-        placeholder={t('common.optional')}
-        formatOnBlur={(text) => formatPhoneInput(text, countryCode)}
-      />
+      <FormPhoneField control={control} name="phoneE164" />
       <Button label={t('contacts.pickerConfirm')} onPress={handleSubmit(selectContact)} />
     </>
   );

@@ -4,12 +4,13 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { formatAmountInput, formatPhoneInput } from '@/components/forms/fieldSchemas';
+import { formatAmountInput } from '@/components/forms/fieldSchemas';
 import { FormChipField, FormDateField, FormTextField } from '@/components/forms/FormFields';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Header } from '@/components/Header';
 import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { FormPhoneField } from '@/features/contacts/components/FormPhoneField';
 import { ReadOnlyBanner } from '@/features/plans/components/ReadOnlyBanner';
 import { useProGuard } from '@/features/plans/hooks/useEntitlements';
 import { useCollection, useProfile } from '@/sync/hooks';
@@ -130,15 +131,7 @@ export function LeadForm({ initialLead, getNameError, onSave, navigateAfterSave 
           label={t('contacts.name')}
           onNext={() => setFocus('phoneE164')}
         />
-        <FormTextField
-          control={control}
-          name="phoneE164"
-          kind="phone"
-          label={t('contacts.phone')}
-          placeholder={t('common.optional')}
-          formatOnBlur={(text) => formatPhoneInput(text, countryCode)}
-          onNext={() => setFocus('listingText')}
-        />
+        <FormPhoneField control={control} name="phoneE164" onNext={() => setFocus('listingText')} />
         {isNew && <DuplicateNotice control={control} />}
         <FormTextField
           control={control}

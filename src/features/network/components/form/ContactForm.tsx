@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { formatPhoneInput } from '@/components/forms/fieldSchemas';
 import { FormTextField } from '@/components/forms/FormFields';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { FormPhoneField } from '@/features/contacts/components/FormPhoneField';
 import { useCollection, useProfile } from '@/sync/hooks';
 import { findRecord } from '@domain/recordSet';
 import { createContactFormSchema, type ContactFormInput, type ContactFormValues } from '../../contactForm';
@@ -76,14 +76,10 @@ export function ContactForm({
           autoFocus={focusedField === 'name'}
           onNext={() => setFocus('phoneE164')}
         />
-        <FormTextField
+        <FormPhoneField
           control={control}
           name="phoneE164"
-          kind="phone"
-          label={t('contacts.phone')}
-          placeholder={t('common.optional')}
           autoFocus={focusedField === 'phoneE164'}
-          formatOnBlur={(text) => formatPhoneInput(text, countryCode)}
           onNext={() => setFocus('email')}
         />
         <FormTextField
