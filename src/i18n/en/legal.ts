@@ -23,7 +23,7 @@ export const legal = {
     },
     referrals: {
       title: 'Referrals',
-      body: 'If you join with a code, the agent who invited you sees your first name, your initial and your referral status, and nothing else.',
+      body: 'If you join with a code, the agent who invited you sees your first name, your initial, when you joined and when you first subscribed, and nothing else.',
     },
     crashReports: {
       title: 'Crash reports',

@@ -25,7 +25,7 @@ export const legal: typeof english = {
     },
     referrals: {
       title: 'Parrainage',
-      body: 'Si vous vous inscrivez avec un code, la personne qui vous l’a donné voit votre prénom, votre initiale et l’état du parrainage, et rien d’autre.',
+      body: 'Si vous vous inscrivez avec un code, la personne qui vous l’a donné voit votre prénom, votre initiale, la date de votre inscription et celle de votre premier abonnement, et rien d’autre.',
     },
     crashReports: {
       title: 'Rapports de plantage',
