@@ -17,6 +17,10 @@ const REJECTION_CODES: ErrorCode[] = [
 export type ReceiptOutcome =
   { status: 'applied'; profile: Profile } | { status: 'rejected'; code: ErrorCode } | { status: 'pending' };
 
+export async function hasStoredReceipts(storage: UserStorage): Promise<boolean> {
+  return (await storage.readItems(KEY_PREFIX)).size > 0;
+}
+
 interface ReceiptQueueOptions {
   storage: UserStorage;
   postReceipt: (receipt: string) => Promise<Profile>;

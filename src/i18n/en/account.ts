@@ -38,6 +38,9 @@ export const account = {
     draftCount_one: '{{count}} campaign draft',
     draftCount_other: '{{count}} campaign drafts',
     reviewDrafts: 'Open Campaigns',
+    purchaseTitle: 'Your purchase is not active yet',
+    purchaseMessage:
+      'It has not reached your account. If you sign out now, tap Restore purchases after you sign in again.',
     confirmAnyway: 'Sign out anyway',
   },
   deletion: {

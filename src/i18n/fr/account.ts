@@ -40,6 +40,9 @@ export const account: typeof english = {
     draftCount_one: '{{count}} brouillon de campagne',
     draftCount_other: '{{count}} brouillons de campagne',
     reviewDrafts: 'Voir les campagnes',
+    purchaseTitle: 'Votre achat n’est pas encore actif',
+    purchaseMessage:
+      'Il n’est pas encore rattaché à votre compte. Si vous vous déconnectez, touchez Restaurer les achats à votre prochaine connexion.',
     confirmAnyway: 'Se déconnecter quand même',
   },
   deletion: {

@@ -236,6 +236,17 @@ describe('Sign out', () => {
     expect(screen.getByText('1 campaign draft')).toBeOnTheScreen();
   });
 
+  it('warns about a receipt that the server has not received', async () => {
+    const { runtime } = await renderApp({ path: '/more' });
+    await runtime.sessionManager.store
+      .getState()
+      .session.storage.writeItem('receipts/1', 'dev:pro_monthly:1');
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText('Your purchase is not active yet')).toBeOnTheScreen();
+  });
+
   it('leads from the warning to the campaign drafts', async () => {
     const { getPath } = await renderLocalDraft();
     await pressControl('Sign out');

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { confirmAction } from '@/components/sheets/confirmAction';
 import { openSheet } from '@/components/sheets/sheetStore';
 import { countLocalDrafts } from '@/features/campaigns/hooks/useCampaignQueries';
+import { hasStoredReceipts } from '@/features/plans/ReceiptQueue';
 import { useErrorHandler } from '@/features/sync/hooks/useErrorHandler';
 import { countUnsyncedEntries } from '@/features/unsyncedChanges/syncStatus';
 import { useRuntime } from '@/runtime';
@@ -14,8 +15,19 @@ import {
   type UnsyncedWarningChoice,
 } from '../components/UnsyncedWarningSheet';
 
-async function confirmSignOut(counts: UnsyncedCounts): Promise<boolean> {
+function confirmPendingPurchase(): Promise<boolean> {
+  return confirmAction({
+    title: t('account.signOut.purchaseTitle'),
+    message: t('account.signOut.purchaseMessage'),
+    confirmLabel: t('account.signOut.confirmAnyway'),
+    isDestructive: true,
+  });
+}
+
+async function confirmSignOut(counts: UnsyncedCounts, hasPendingPurchase: boolean): Promise<boolean> {
+  if (hasPendingPurchase && !(await confirmPendingPurchase())) return false;
   if (counts.changeCount === 0 && counts.draftCount === 0) {
+    if (hasPendingPurchase) return true;
     return confirmAction({
       title: t('account.signOut.title'),
       message: t('account.signOut.message'),
@@ -45,14 +57,18 @@ export function useSignOut(): { signOut: () => Promise<void>; isSyncing: boolean
       setIsSyncing(false);
     }
     // Unreadable storage must not prevent signing out.
-    const draftCount = await countLocalDrafts(session).catch((error: unknown) => {
+    const [draftCount, hasPendingPurchase] = await Promise.all([
+      countLocalDrafts(session),
+      hasStoredReceipts(session.storage),
+    ]).catch((error: unknown) => {
       services.crashReporter.recordError(error);
-      return 0;
+      return [0, false] as const;
     });
     // The sync can end an expired session. A sheet opened then would appear at the next sign-in.
     if (sessionManager.store.getState().session === null) return;
     const changeCount = countUnsyncedEntries(engine.store.getState());
-    if (await confirmSignOut({ changeCount, draftCount })) await sessionManager.signOut().catch(handleError);
+    if (await confirmSignOut({ changeCount, draftCount }, hasPendingPurchase))
+      await sessionManager.signOut().catch(handleError);
   }
 
   return { signOut, isSyncing };
