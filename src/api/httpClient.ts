@@ -11,11 +11,13 @@ export function createHttpClient(apiUrl: string): AxiosInstance {
 export function createAuthenticatedClient(
   baseClient: AxiosInstance,
   token: string,
-  onUnauthorized: () => void,
+  onUnauthorized: (isAccountDeleted: boolean) => void,
 ): AxiosInstance {
   const client = baseClient.create({ headers: { Authorization: `Bearer ${token}` } });
   client.interceptors.response.use(undefined, (error: unknown) => {
-    if (getApiErrorCode(error) === 'unauthorized') onUnauthorized();
+    const code = getApiErrorCode(error);
+    const isAccountDeleted = code === 'deleted_account_session';
+    if (isAccountDeleted || code === 'unauthorized') onUnauthorized(isAccountDeleted);
     throw error;
   });
   return client;

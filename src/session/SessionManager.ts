@@ -68,14 +68,12 @@ export class SessionManager {
   }
 
   /** Erases the user's cache and outbox from the phone. The caller warns about unsynced changes first. */
-  signOut(): Promise<void> {
-    return this.queue.runOperation(async () => {
-      const { session } = this.store.getState();
-      if (!session) return;
-      // Signing out must work offline. A token that is not revoked expires on the server.
-      session.httpClient.delete('/auth/session').catch(() => undefined);
-      await Promise.all([this.closeSession(session, 'signedOut'), session.storage.wipeStorage()]);
-    });
+  async signOut(): Promise<void> {
+    const { session } = this.store.getState();
+    if (!session) return;
+    // Signing out must work offline. A token that is not revoked expires on the server.
+    session.httpClient.delete('/auth/session').catch(() => undefined);
+    await this.eraseSession(session);
   }
 
   /** Resolves to false when the sync failed. */
@@ -87,8 +85,9 @@ export class SessionManager {
 
   private openSession(userId: string, token: string): void {
     const storage = new UserStorage(this.services.storage, userId);
-    const httpClient = createAuthenticatedClient(this.httpClient, token, () => {
-      this.expireSession(session).catch((error: unknown) => this.services.crashReporter.recordError(error));
+    const httpClient = createAuthenticatedClient(this.httpClient, token, (isAccountDeleted) => {
+      const closing = isAccountDeleted ? this.eraseSession(session) : this.expireSession(session);
+      closing.catch((error: unknown) => this.services.crashReporter.recordError(error));
     });
     const reportError = (error: unknown): void => {
       if (this.store.getState().session === session) this.services.crashReporter.recordError(error);
@@ -106,6 +105,13 @@ export class SessionManager {
       // `closeSession` closes the session's own storage.
       const cache = new RecordCache(new UserStorage(this.services.storage, session.userId));
       await Promise.all([this.closeSession(session, 'expired'), cache.removeSnapshot()]);
+    });
+  }
+
+  private eraseSession(session: Session): Promise<void> {
+    return this.queue.runOperation(async () => {
+      if (this.store.getState().session !== session) return;
+      await Promise.all([this.closeSession(session, 'signedOut'), session.storage.wipeStorage()]);
     });
   }
 

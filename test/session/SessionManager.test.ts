@@ -59,6 +59,16 @@ it('deletes a shared export at sign-out', async () => {
   expect(services.sharing.sharedFiles).toEqual([]);
 });
 
+it('leaves nothing in storage when the account was deleted on another phone', async () => {
+  const { services, server, engine } = await signIn();
+  server.handlers['POST /sync'] = () => Promise.reject(createApiError(401, 'deleted_account_session'));
+
+  await engine.submitMutations([createContactRequest('Marc')]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect([...services.storage.items.keys()]).toEqual([]);
+});
+
 it('sends the outbox in a background start', async () => {
   const { services, server, engine } = await signIn();
   engine.stopSyncing();

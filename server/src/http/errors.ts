@@ -8,6 +8,7 @@ import { STATUS_BY_REJECTION_CODE } from '../domain/mutations/result.ts';
 export const STATUS_BY_ERROR_CODE = {
   ...STATUS_BY_REJECTION_CODE,
   unauthorized: 401,
+  deleted_account_session: 401,
   invalid_id_token: 401,
   account_deleted: 403,
   campaign_not_editable: 409,

@@ -9,6 +9,8 @@ import {
 import {
   createConversionMutation,
   createLeadMutation,
+  createPropertyMutation,
+  createSaleMutation,
   createTaskCompletionMutation,
 } from '../support/mutationFactories.ts';
 
@@ -36,6 +38,15 @@ function getTaskIds(records, status) {
 function createCloseMutation(closeReason) {
   return createTestMutation('lead.close', { id: 'lead', closeReason });
 }
+
+it('resumes the reminders of a lead whose property is sold without a conversion', () => {
+  const records = applyToLead([
+    createPropertyMutation({ id: 'flat', sellerId: 'seller' }),
+    createSaleMutation({ id: 'flat' }),
+  ]);
+
+  expect(records.contacts.get('seller').remindersPaused).toBe(false);
+});
 
 describe('lead.create', () => {
   it('creates seven tasks on days 0, 2, 7, 14, 30, 60 and 90', () => {
@@ -153,7 +164,7 @@ describe('lead.convert', () => {
   it('rejects a second conversion', () => {
     const result = applyMutation(applyToLead([conversion]), createConversionMutation({ id: 'lead' }));
 
-    expect(result).toEqual({ ok: false, code: 'already_applied' });
+    expect(result).toEqual({ ok: false, code: 'lead_already_converted' });
   });
 
   it('keeps the lead converted after its property is deleted', () => {

@@ -49,8 +49,8 @@ export function convertLead(records: Records, mutation: Mutation<'lead.convert'>
   const { id, propertyId, ...details } = mutation.input;
   const lead = records.leads.get(id);
   if (!lead) return rejectMutation('not_found');
-  if (lead.convertedAt !== null || records.properties.has(propertyId))
-    return rejectMutation('already_applied');
+  if (records.properties.has(propertyId)) return rejectMutation('already_applied');
+  if (lead.convertedAt !== null) return rejectMutation('lead_already_converted');
   const property = buildProperty(
     lead.ownerId,
     { ...details, id: propertyId, sellerId: lead.contactId, stage: 'mandate' },

@@ -88,7 +88,14 @@ export function changePropertyStage(
 function moveSellerToClients(records: Records, property: Property, metadata: MutationMetadata): Change[] {
   const seller = findRecord(records.contacts, property.sellerId);
   if (seller?.segment !== 'prospect' && seller?.segment !== 'wider') return [];
-  return [putRecord('contacts', mergeContactChanges(seller, { segment: 'client' }, metadata))];
+  // A lead pauses its contact's reminders until it is converted, which a property added by hand bypasses.
+  const hasUnconvertedLead = filterByField(records.leads, 'contactId', seller.id).some(
+    (lead) => lead.convertedAt === null,
+  );
+  const remindersPaused = seller.remindersPaused && !hasUnconvertedLead;
+  return [
+    putRecord('contacts', mergeContactChanges(seller, { segment: 'client', remindersPaused }, metadata)),
+  ];
 }
 
 /**

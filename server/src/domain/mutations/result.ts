@@ -3,6 +3,7 @@ import type { Change } from '../recordSet.ts';
 export const STATUS_BY_REJECTION_CODE = {
   invalid_input: 400,
   invalid_budget_range: 400,
+  lead_already_converted: 400,
   plan_required: 403,
   contact_limit_reached: 403,
   account_limit_reached: 400,

@@ -12,10 +12,6 @@ export async function markProfileDeleted(
   ]);
 }
 
-export async function deleteOwnerSessions({ client, ownerId }: OwnerTransaction): Promise<void> {
-  await client.query('DELETE FROM keyfolk.sessions WHERE owner_id = $1', [ownerId]);
-}
-
 export async function deleteExpiredSessions(client: pg.ClientBase, now: Timestamp): Promise<void> {
   await client.query('DELETE FROM keyfolk.sessions WHERE expires_at <= $1', [now]);
 }

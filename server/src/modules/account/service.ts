@@ -3,12 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addDaysToTimestamp } from '../../domain/dates.ts';
 import { lockOwner, readOwner } from '../profile/service.ts';
 import { selectAllRecords, selectEachCollection } from '../sync/recordQueries.ts';
-import {
-  deleteOwnerSessions,
-  deleteProfile,
-  markProfileDeleted,
-  selectDeletedOwnerIds,
-} from './deletionQueries.ts';
+import { deleteProfile, markProfileDeleted, selectDeletedOwnerIds } from './deletionQueries.ts';
 import { selectExportRows, selectIdentity } from './exportQueries.ts';
 import type { AccountExport } from './schemas.ts';
 
@@ -39,13 +34,12 @@ export function exportAccount(
   });
 }
 
-/** After this commits, `lockOwner` throws for `ownerId`, which stops every writer, queued campaigns included. */
+/** After this commits, every session is refused and `lockOwner` throws, which also stops queued campaigns. */
 export function deleteAccount({ pool, getCurrentTime }: Dependencies, ownerId: string): Promise<void> {
   const now = getCurrentTime();
   return runOwnerTransaction(pool, ownerId, async (transaction) => {
     await lockOwner(transaction, now);
     await markProfileDeleted(transaction, now);
-    await deleteOwnerSessions(transaction);
   });
 }
 

@@ -13,6 +13,7 @@ export interface AccountRow {
 interface SessionRow {
   ownerId: string;
   expiresAt: Timestamp;
+  isAccountDeleted: boolean;
 }
 
 type NewProfile = Pick<
@@ -112,7 +113,8 @@ export async function selectActiveSession(
   now: Timestamp,
 ): Promise<SessionRow | undefined> {
   const { rows } = await client.query<SessionRow>(
-    `SELECT owner_id AS "ownerId", expires_at AS "expiresAt" FROM keyfolk.sessions
+    `SELECT owner_id AS "ownerId", expires_at AS "expiresAt", deleted_at IS NOT NULL AS "isAccountDeleted"
+     FROM keyfolk.sessions JOIN keyfolk.profiles ON profiles.id = owner_id
      WHERE token_hash = $1 AND expires_at > $2`,
     [tokenHash, now],
   );

@@ -6,6 +6,7 @@ import {
 } from '../../db/transactions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addDaysToTimestamp, type Timestamp } from '../../domain/dates.ts';
+import { HttpError } from '../../http/errors.ts';
 import { updateProfile } from '../profile/queries.ts';
 import { lockOwner } from '../profile/service.ts';
 import { deleteSession, insertSession, selectActiveSession, updateSessionExpiry } from './queries.ts';
@@ -34,6 +35,9 @@ export function authenticateToken(
   const tokenHash = hashToken(token);
   return runCrossOwnerTransaction(pool, async (client) => {
     const session = await selectActiveSession(client, tokenHash, now);
+    // The distinct code tells every phone to erase its unsent work too.
+    if (session?.isAccountDeleted)
+      throw new HttpError('deleted_account_session', 'the account has been deleted');
     if (session && session.expiresAt < addDaysToTimestamp(now, RENEWAL_THRESHOLD_DAYS)) {
       await updateSessionExpiry(client, tokenHash, addDaysToTimestamp(now, SESSION_DAYS));
     }

@@ -74,6 +74,11 @@ export async function loadAffectedRecords(
     );
   }
 
+  // A sale reads the leads of its seller.
+  if (getTargetIds(mutations, /^property\.markSold$/).length > 0) {
+    await loadRecords('leads', 'contact_id', getReferencedIds([...inputs, ...loadedRecords], 'sellerId'));
+  }
+
   // The records that refer to a deleted contact or property.
   const deletedContactIds = getTargetIds(mutations, /^contact\.delete$/);
   await loadRecords('contacts', 'referrer_contact_id', deletedContactIds);
