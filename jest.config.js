@@ -36,5 +36,10 @@ function createProject(platform) {
   };
 }
 
-// The first render in a file loads every route.
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first render in a file loads every route.
+  testTimeout: 120_000,
+  // One process that runs every file grows to almost 3 GB.
+  workerIdleMemoryLimit: '1GB',
+};
